@@ -1,0 +1,78 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+Seconds = Annotated[float, Field(gt=0, le=3600)]
+
+
+class ConfigurationError(Exception):
+    """A setting is missing or unusable. The message names the environment variable."""
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, value: str) -> str:
+        try:
+            # Many hosts still hand out the postgres:// scheme, which SQLAlchemy does not know.
+            url = make_url(value.replace("postgres://", "postgresql://", 1))
+        except (ArgumentError, ValueError):
+            url = None
+        if url is None or url.drivername not in ("postgresql", "postgresql+psycopg"):
+            raise ValueError("expected postgresql://user:password@host:port/database")
+        return url.render_as_string(hide_password=False)
+
+
+class GraphSettings(EnvironmentSettings):
+    graph_directory: Path
+
+
+class ServerSettings(DatabaseSettings, GraphSettings):
+    feed_url: HttpUrl = Field(repr=False)
+    feed_token: SecretStr | None = None
+    fetch_interval_seconds: Seconds = 5
+    # Below the interval, so that a hanging request does not delay the next one.
+    fetch_timeout_seconds: Seconds = 4
+    # About 290,000 spots, twice the on-street capacity of Paris.
+    max_snapshot_bytes: PositiveInt = 64 * 1024 * 1024
+
+    cors_origins: Annotated[tuple[str, ...], NoDecode] = ()
+    # Holds a /distances request with the maximum number of ids, each of the maximum length.
+    max_body_bytes: PositiveInt = 256 * 1024
+    # Holds the longest /geocode query when every character is percent-encoded.
+    max_query_bytes: PositiveInt = 4096
+    # Per client address and worker: about 2,000 drivers behind one carrier's NAT address.
+    max_requests_per_minute: PositiveInt = 12_000
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: object) -> object:
+        if isinstance(value, str):
+            return [origin.strip() for origin in value.split(",") if origin.strip()]
+        return value
+
+
+def load_settings[SettingsT: EnvironmentSettings](settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment. An error names each variable but not its value, which may be secret."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{str(detail['loc'][0]).upper()} "
+            + ("is not set." if detail["type"] == "missing" else f"is invalid: {detail['msg']}.")
+            for detail in error.errors()
+        ]
+        raise ConfigurationError("\n".join(problems)) from None

@@ -1,0 +1,83 @@
+"""Assembles the application: routes, middleware, and the resources that live as long as it does."""
+
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from creneau.config import ServerSettings, load_settings
+from creneau.database import create_server_engine
+from creneau.errors import declare_errors, register_error_handlers
+from creneau.jobs.fetch_feed import open_feed_fetcher
+from creneau.jobs.scheduler import JobScheduler
+from creneau.logs import configure_logging
+from creneau.middleware.limits import LimitsMiddleware
+from creneau.middleware.no_store import NoStoreMiddleware
+from creneau.routers import analytics, feed, health
+from creneau.services.feed.store import FeedStore
+
+# How soon a worker serves another worker's ingest. A check with no news is one small query.
+FEED_REFRESH_INTERVAL_SECONDS = 0.2
+
+
+@asynccontextmanager
+async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: ServerSettings = app.state.settings
+    scheduler = JobScheduler()
+    async with AsyncExitStack() as stack:
+        engine = app.state.engine = create_server_engine(settings.database_url)
+        stack.push_async_callback(engine.dispose)
+
+        feed_store = app.state.feed_store = FeedStore(engine)
+        scheduler.add_job("refresh_feed", feed_store.refresh, FEED_REFRESH_INTERVAL_SECONDS)
+
+        feed_fetcher = app.state.feed_fetcher = await stack.enter_async_context(
+            open_feed_fetcher(settings, engine, feed_store)
+        )
+        scheduler.add_job("fetch_feed", feed_fetcher.fetch_feed, settings.fetch_interval_seconds)
+
+        await stack.enter_async_context(scheduler.run_jobs())
+        yield
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Créneau API",
+        version=version("creneau"),
+        lifespan=open_resources,
+        responses=declare_errors(400, 413, 414, 422, 429, 500),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        # Spans record the query string, and log records the rejected input.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+        # The interactive pages load their scripts from a third party.
+        docs=None,
+    )
+    register_error_handlers(app)
+    app.include_router(feed.router)
+    app.include_router(analytics.router)
+    app.include_router(health.router)
+    return app
+
+
+def create_app(settings: ServerSettings) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    # The last middleware added is the outermost.
+    app.add_middleware(LimitsMiddleware, settings=settings)
+    app.add_middleware(NoStoreMiddleware)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["GET", "POST"]
+        )
+    return app
+
+
+def create_worker_app() -> FastAPI:
+    """The factory that uvicorn calls in each worker process."""
+    settings = load_settings(ServerSettings)
+    configure_logging(settings.log_level)
+    return create_app(settings)

@@ -1,0 +1,6 @@
+"""Importing this package registers every table in Base.metadata."""
+
+from creneau.models import analytics, feed
+from creneau.models.base import Base
+
+__all__ = ["Base", "analytics", "feed"]

@@ -1,0 +1,19 @@
+"""Typed access to what `main` opens at start-up.
+
+Routes call these functions directly: resolving a `Depends` costs as much as serving a cached poll.
+"""
+
+from typing import cast
+
+from fastapi import Request
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from creneau.services.feed.store import FeedStore
+
+
+def get_engine(request: Request) -> AsyncEngine:
+    return cast(AsyncEngine, request.app.state.engine)
+
+
+def get_feed_store(request: Request) -> FeedStore:
+    return cast(FeedStore, request.app.state.feed_store)

@@ -1,0 +1,105 @@
+"""Turns an upstream response into the rows to write. Pure, so that it can run in a thread."""
+
+from collections import Counter, defaultdict
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from operator import attrgetter
+
+from msgspec.structs import replace
+
+from creneau.enums import RelativeSide, SpotStatus
+from creneau.records import EMPTY_SNAPSHOT, Record, Snapshot, SpotRecord
+from creneau.services.feed.decoding import decode_snapshot
+from creneau.services.feed.geometry import find_even_number_side
+from creneau.services.feed.reconciliation import reconcile_snapshot
+
+_get_zone_inventory = attrgetter("name", "polygon")
+_get_segment_inventory = attrgetter("zone_id", "street_name", "geometry")
+_get_spot_inventory = attrgetter("segment_id", "lat", "lng", "side", "type", "max_vehicle_size")
+
+
+@dataclass(frozen=True)
+class IngestPlan:
+    # If true, `changes` holds every record and replaces all that is stored.
+    is_inventory_changed: bool
+    changes: Snapshot
+    # Keyed by kind and reason, such as "spots.orphan".
+    skip_counts: Mapping[str, int]
+
+
+def plan_ingest(body: bytes | bytearray, previous: Snapshot, now: datetime) -> IngestPlan:
+    """Raise UpstreamError if `body` as a whole is unusable."""
+    decoded = decode_snapshot(body, now)
+    snapshot = reconcile_snapshot(decoded, previous)
+    is_inventory_changed = not (
+        _is_same_inventory(snapshot.zones, previous.zones, _get_zone_inventory)
+        and _is_same_inventory(snapshot.segments, previous.segments, _get_segment_inventory)
+        and _is_same_inventory(snapshot.spots, previous.spots, _get_spot_inventory)
+    )
+    if is_inventory_changed:
+        baseline, sides = EMPTY_SNAPSHOT, _find_even_number_sides(snapshot)
+    else:
+        baseline = previous
+        sides = {segment.id: segment.even_number_side for segment in previous.segments.values()}
+
+    snapshot = _add_derived_fields(snapshot, sides)
+    changes = Snapshot(
+        _select_changed(snapshot.zones, baseline.zones),
+        _select_changed(snapshot.segments, baseline.segments),
+        _select_changed(snapshot.spots, baseline.spots),
+    )
+    skip_counts = {
+        f"{kind}.{reason}": count
+        for kind, batch in vars(decoded).items()
+        for reason, count in batch.skip_counts.items()
+    }
+    return IngestPlan(is_inventory_changed, changes, skip_counts)
+
+
+def _is_same_inventory[RecordT: Record](
+    records: Mapping[str, RecordT],
+    last_records: Mapping[str, RecordT],
+    get_inventory: Callable[[RecordT], object],
+) -> bool:
+    return len(records) == len(last_records) and all(
+        record_id in last_records
+        and get_inventory(record) == get_inventory(last_records[record_id])
+        for record_id, record in records.items()
+    )
+
+
+def _select_changed[RecordT: Record](
+    records: Mapping[str, RecordT], last_records: Mapping[str, RecordT]
+) -> dict[str, RecordT]:
+    return {
+        record_id: record
+        for record_id, record in records.items()
+        if record != last_records.get(record_id)
+    }
+
+
+def _find_even_number_sides(snapshot: Snapshot) -> dict[str, RelativeSide]:
+    spots_by_segment: defaultdict[str, list[SpotRecord]] = defaultdict(list)
+    for spot in snapshot.spots.values():
+        spots_by_segment[spot.segment_id].append(spot)
+    return {
+        segment.id: find_even_number_side(segment.geometry, spots_by_segment[segment.id])
+        for segment in snapshot.segments.values()
+    }
+
+
+def _add_derived_fields(snapshot: Snapshot, sides: Mapping[str, RelativeSide]) -> Snapshot:
+    free_spots = [spot for spot in snapshot.spots.values() if spot.status is SpotStatus.FREE]
+    segment_counts = Counter(spot.segment_id for spot in free_spots)
+    zone_counts = Counter(snapshot.segments[spot.segment_id].zone_id for spot in free_spots)
+    zones = {
+        zone.id: replace(zone, free_count=zone_counts[zone.id]) for zone in snapshot.zones.values()
+    }
+    segments = {
+        segment.id: replace(
+            segment, free_count=segment_counts[segment.id], even_number_side=sides[segment.id]
+        )
+        for segment in snapshot.segments.values()
+    }
+    return Snapshot(zones, segments, snapshot.spots)

@@ -1,0 +1,43 @@
+"""Temporary databases on the PostgreSQL server at TEST_DATABASE_URL."""
+
+import os
+import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import NullPool, create_engine, make_url, text
+
+from creneau.database import begin_transaction, upgrade_schema
+from creneau.models import Base
+
+ADMIN_URL = make_url(os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres"))
+
+
+def execute_admin_statement(statement: str) -> None:
+    engine = create_engine(ADMIN_URL, poolclass=NullPool, isolation_level="AUTOCOMMIT")
+    with engine.connect() as connection:
+        connection.execute(text(statement))
+
+
+@contextmanager
+def create_empty_database() -> Iterator[str]:
+    name = f"creneau_test_{uuid.uuid4().hex[:12]}"
+    execute_admin_statement(f"CREATE DATABASE {name}")
+    try:
+        yield ADMIN_URL.set(database=name).render_as_string(hide_password=False)
+    finally:
+        execute_admin_statement(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def create_migrated_database() -> Iterator[str]:
+    with create_empty_database() as database_url:
+        with begin_transaction(database_url) as connection:
+            upgrade_schema(connection)
+        yield database_url
+
+
+def clear_database(database_url: str) -> None:
+    with begin_transaction(database_url) as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
