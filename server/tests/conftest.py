@@ -7,9 +7,11 @@ import pytest
 from fastapi.testclient import TestClient
 
 from creneau.config import ServerSettings
+from creneau.services.routing.street_import import build_graphs
 from tests.support.api import run_app, run_fetch
 from tests.support.builders import Json
 from tests.support.database import clear_database, create_migrated_database
+from tests.support.streets import GRID_OSM_PATH
 from tests.support.upstream import FakeUpstream, run_upstream
 
 
@@ -56,7 +58,10 @@ def upstream() -> Iterator[FakeUpstream]:
 
 @pytest.fixture(scope="session")
 def graph_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
-    return tmp_path_factory.mktemp("graphs")
+    """The graphs of the street grid drawn in support/streets.osm."""
+    directory = tmp_path_factory.mktemp("graphs")
+    build_graphs(GRID_OSM_PATH, directory)
+    return directory
 
 
 @pytest.fixture

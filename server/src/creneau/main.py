@@ -16,8 +16,9 @@ from creneau.jobs.scheduler import JobScheduler
 from creneau.logs import configure_logging
 from creneau.middleware.limits import LimitsMiddleware
 from creneau.middleware.no_store import NoStoreMiddleware
-from creneau.routers import analytics, feed, health
+from creneau.routers import analytics, feed, health, routing
 from creneau.services.feed.store import FeedStore
+from creneau.services.routing.service import RoutingService
 
 # How soon a worker serves another worker's ingest. A check with no news is one small query.
 FEED_REFRESH_INTERVAL_SECONDS = 0.2
@@ -26,6 +27,7 @@ FEED_REFRESH_INTERVAL_SECONDS = 0.2
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: ServerSettings = app.state.settings
+    app.state.routing_service = RoutingService(settings.graph_directory)
     scheduler = JobScheduler()
     async with AsyncExitStack() as stack:
         engine = app.state.engine = create_server_engine(settings.database_url)
@@ -58,6 +60,7 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.include_router(feed.router)
+    app.include_router(routing.router)
     app.include_router(analytics.router)
     app.include_router(health.router)
     return app

@@ -7,6 +7,7 @@ from creneau.commands.errors import exit_on_error
 from creneau.config import ServerSettings, load_settings
 from creneau.database import begin_transaction, check_schema
 from creneau.logs import configure_logging
+from creneau.services.routing.graph_store import load_graphs
 
 # Longer than the app's poll interval and its backoff, so that a phone keeps one connection.
 _KEEP_ALIVE_SECONDS = 35
@@ -27,6 +28,7 @@ def serve_api(
         settings = load_settings(ServerSettings)
         with begin_transaction(settings.database_url) as connection:
             check_schema(connection)
+        load_graphs(settings.graph_directory)
 
     configure_logging(settings.log_level)
     uvicorn.run(

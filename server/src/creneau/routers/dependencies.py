@@ -9,6 +9,7 @@ from fastapi import Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from creneau.services.feed.store import FeedStore
+from creneau.services.routing.service import RoutingService
 
 
 def get_engine(request: Request) -> AsyncEngine:
@@ -17,3 +18,7 @@ def get_engine(request: Request) -> AsyncEngine:
 
 def get_feed_store(request: Request) -> FeedStore:
     return cast(FeedStore, request.app.state.feed_store)
+
+
+def get_routing_service(request: Request) -> RoutingService:
+    return cast(RoutingService, request.app.state.routing_service)
