@@ -2,6 +2,7 @@
 
 import typer
 
+from creneau.commands.import_addresses import import_addresses
 from creneau.commands.import_streets import import_streets
 from creneau.commands.migrate import migrate_database
 from creneau.commands.print_analytics import print_analytics
@@ -19,5 +20,6 @@ app = typer.Typer(
 app.command("migrate")(migrate_database)
 app.command("serve")(serve_api)
 app.command("import-streets")(import_streets)
+app.command("import-addresses")(import_addresses)
 app.command("print-openapi")(print_openapi)
 app.command("print-analytics")(print_analytics)

@@ -16,12 +16,15 @@ from creneau.jobs.scheduler import JobScheduler
 from creneau.logs import configure_logging
 from creneau.middleware.limits import LimitsMiddleware
 from creneau.middleware.no_store import NoStoreMiddleware
-from creneau.routers import analytics, feed, health, routing
+from creneau.routers import analytics, feed, geocoding, health, routing
 from creneau.services.feed.store import FeedStore
+from creneau.services.geocoding.store import GeocoderStore
 from creneau.services.routing.service import RoutingService
 
 # How soon a worker serves another worker's ingest. A check with no news is one small query.
 FEED_REFRESH_INTERVAL_SECONDS = 0.2
+# How soon a worker starts to load a new address import. This check is one small query too.
+ADDRESS_REFRESH_INTERVAL_SECONDS = 2
 
 
 @asynccontextmanager
@@ -35,6 +38,12 @@ async def open_resources(app: FastAPI) -> AsyncIterator[None]:
 
         feed_store = app.state.feed_store = FeedStore(engine)
         scheduler.add_job("refresh_feed", feed_store.refresh, FEED_REFRESH_INTERVAL_SECONDS)
+
+        geocoder_store = app.state.geocoder_store = GeocoderStore(engine)
+        feed_store.add_inventory_listener(geocoder_store.apply_inventory)
+        scheduler.add_job(
+            "refresh_addresses", geocoder_store.refresh, ADDRESS_REFRESH_INTERVAL_SECONDS
+        )
 
         feed_fetcher = app.state.feed_fetcher = await stack.enter_async_context(
             open_feed_fetcher(settings, engine, feed_store)
@@ -61,6 +70,7 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     app.include_router(feed.router)
     app.include_router(routing.router)
+    app.include_router(geocoding.router)
     app.include_router(analytics.router)
     app.include_router(health.router)
     return app

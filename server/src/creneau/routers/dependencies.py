@@ -9,6 +9,7 @@ from fastapi import Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from creneau.services.feed.store import FeedStore
+from creneau.services.geocoding.store import GeocoderStore
 from creneau.services.routing.service import RoutingService
 
 
@@ -22,3 +23,7 @@ def get_feed_store(request: Request) -> FeedStore:
 
 def get_routing_service(request: Request) -> RoutingService:
     return cast(RoutingService, request.app.state.routing_service)
+
+
+def get_geocoder_store(request: Request) -> GeocoderStore:
+    return cast(GeocoderStore, request.app.state.geocoder_store)

@@ -1,0 +1,147 @@
+"""Finds street names by exact text, by prefix, or despite typos."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from creneau.services.geocoding.text import (
+    ARTICLES,
+    Words,
+    expand_abbreviations,
+    remove_articles,
+    split_words,
+)
+
+# Below 3 letters, one edit turns most words into some street's name.
+MIN_NAME_LETTERS_FOR_ONE_TYPO = 3
+# In a shorter name, two edits would turn "avenue de Vichy" into "avenue de Clichy".
+MIN_NAME_LETTERS_FOR_TWO_TYPOS = 10
+
+_MAX_CHARACTER = chr(0x10FFFF)
+
+
+class NameMatch(NamedTuple):
+    """Sorts best first: by how much of the name was typed, then by the order of the names."""
+
+    skipped_word_count: int
+    """Leading words of the name that the query omits: 1 for "rue Buffet" (Bernard Buffet)."""
+    name_index: int
+
+
+class StreetNameIndex:
+    """An immutable index of street names, whose first word is taken as the street type."""
+
+    def __init__(self, names: Iterable[str]) -> None:
+        self._street_types: set[str] = set()
+        self._matches_by_full_name: dict[Words, list[NameMatch]] = defaultdict(list)
+        self._matches_by_short_name: dict[Words, list[NameMatch]] = defaultdict(list)
+        self._matches_by_untyped_name: dict[Words, list[NameMatch]] = defaultdict(list)
+        self._matches_by_spelling: dict[str, list[NameMatch]] = defaultdict(list)
+        self._matches_by_letters: dict[str, list[NameMatch]] = defaultdict(list)
+        for name_index, name in enumerate(names):
+            self._add_name(name, name_index)
+
+        self._sorted_spellings = sorted(self._matches_by_spelling)
+        self._letters_by_length: dict[int, list[str]] = defaultdict(list)
+        for letters in self._matches_by_letters:
+            self._letters_by_length[len(letters)].append(letters)
+
+    def find_exact(self, typed_words: Words) -> list[NameMatch]:
+        """Match whole names: as written, else without articles, else without the street type."""
+        words = expand_abbreviations(typed_words)
+        short_words = remove_articles(words)
+        return (
+            self._matches_by_full_name.get(words)
+            or self._matches_by_short_name.get(short_words)
+            or self._matches_by_untyped_name.get(short_words, [])
+        )
+
+    def find_by_prefix(self, typed_words: Words, *, is_last_word_complete: bool) -> list[NameMatch]:
+        """Match the names that have a spelling starting with `typed_words`."""
+        words = expand_abbreviations(typed_words)
+        if is_last_word_complete and not self._get_name_words(words):
+            return []
+        # An unfinished "st" is the start of "Stéphane" as well as the abbreviation of "Saint".
+        endings = [f"{words[-1]} "]
+        if not is_last_word_complete:
+            endings = [typed_words[-1], *endings]
+        for leading_words in (words[:-1], remove_articles(words)[:-1]):
+            matches = [
+                match
+                for ending in endings
+                for spelling in self._get_spellings(" ".join((*leading_words, ending)))
+                for match in self._matches_by_spelling[spelling]
+            ]
+            if matches:
+                return matches
+        return []
+
+    def find_similar(self, typed_words: Words) -> list[NameMatch]:
+        """Match the names at the smallest edit distance from `typed_words`, ignoring spaces."""
+        words = expand_abbreviations(typed_words)
+        short_words = remove_articles(words)
+        typed_letters = dict.fromkeys(("".join(words), "".join(short_words)))
+        for distance in range(self._get_max_distance(short_words) + 1):
+            matches = [
+                match
+                for letters in typed_letters
+                for similar_letters in self._get_similar_letters(letters, distance)
+                for match in self._matches_by_letters[similar_letters]
+            ]
+            if matches:
+                return matches
+        return []
+
+    def _add_name(self, name: str, name_index: int) -> None:
+        words = expand_abbreviations(split_words(name))
+        street_type, name_words = words[:1], remove_articles(words[1:])
+        match = NameMatch(0, name_index)
+        self._matches_by_full_name[words].append(match)
+        self._matches_by_short_name[remove_articles(words)].append(match)
+        spellings = {words: match}
+        if name_words:
+            self._street_types.update(street_type)
+            self._matches_by_untyped_name[name_words].append(match)
+            spellings[words[1:]] = match
+        for skipped_word_count in range(len(name_words)):
+            last_words = name_words[skipped_word_count:]
+            for spelling in (last_words, (*street_type, *last_words)):
+                spellings.setdefault(spelling, NameMatch(skipped_word_count, name_index))
+
+        for spelling, spelling_match in spellings.items():
+            # The trailing space lets a prefix require a word boundary.
+            self._matches_by_spelling[" ".join(spelling) + " "].append(spelling_match)
+            self._matches_by_letters["".join(spelling)].append(spelling_match)
+
+    def _get_spellings(self, prefix: str) -> list[str]:
+        start_index = bisect_left(self._sorted_spellings, prefix)
+        end_index = bisect_left(self._sorted_spellings, prefix + _MAX_CHARACTER, lo=start_index)
+        return self._sorted_spellings[start_index:end_index]
+
+    def _get_similar_letters(self, letters: str, max_distance: int) -> Iterator[str]:
+        if max_distance == 0:
+            yield from self._matches_by_letters.keys() & {letters}
+            return
+        for length in range(len(letters) - max_distance, len(letters) + max_distance + 1):
+            for similar_letters, _distance, _index in process.extract(
+                letters,
+                self._letters_by_length.get(length, []),
+                scorer=OSA.distance,
+                score_cutoff=max_distance,
+                limit=None,
+            ):
+                yield similar_letters
+
+    def _get_name_words(self, words: Words) -> Words:
+        untyped_words = words[1:] if words[0] in self._street_types else words
+        return tuple(word for word in untyped_words if word not in ARTICLES)
+
+    def _get_max_distance(self, words: Words) -> int:
+        name_letter_count = sum(map(len, self._get_name_words(words)))
+        if name_letter_count >= MIN_NAME_LETTERS_FOR_TWO_TYPOS:
+            return 2
+        return 1 if name_letter_count >= MIN_NAME_LETTERS_FOR_ONE_TYPO else 0
