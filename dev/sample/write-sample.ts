@@ -1,0 +1,27 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { stringify } from 'csv-stringify/sync';
+
+import { buildAddresses } from './build-addresses';
+import { buildOsm } from './build-osm';
+import { buildSnapshot } from './build-snapshot';
+
+export type DataFiles = { streetsFile: string; addressesFile: string; feedFile: string };
+
+/** Writes the sample in the formats that the server's import commands read. */
+export async function writeSample(outputDirectory: string): Promise<DataFiles> {
+  const files = {
+    streetsFile: path.join(outputDirectory, 'streets.osm'),
+    addressesFile: path.join(outputDirectory, 'addresses.csv.gz'),
+    feedFile: path.join(outputDirectory, 'feed.json'),
+  };
+  const addressesCsv = stringify(buildAddresses(), { header: true, delimiter: ';' });
+
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(files.streetsFile, buildOsm());
+  await writeFile(files.addressesFile, gzipSync(addressesCsv));
+  await writeFile(files.feedFile, JSON.stringify(buildSnapshot()));
+  return files;
+}
