@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { buildSnapshot } from '../sample/build-snapshot';
 import type { HttpServer } from '../stack/http-server';
 import { createFeedClient, type FeedClient } from './feed-client';

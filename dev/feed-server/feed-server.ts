@@ -4,6 +4,7 @@ import { z, ZodError } from 'zod';
 
 import { listenOnLoopback, type HttpServer } from '../stack/http-server';
 import { FeedSimulator } from './feed-simulator';
+import type { PreviewArea } from './preview-area';
 import { snapshotSchema, spotStatusSchema, type Snapshot } from './snapshot';
 
 const SIMULATION_STEP_SECONDS = 1;
@@ -21,7 +22,8 @@ const spotUpdateSchema = z.strictObject({ status: spotStatusSchema });
 
 export type Fault = z.infer<typeof faultSchema>;
 
-type FeedServerOptions = { snapshot: Snapshot; port: number; isSimulationRunning: boolean };
+type FeedServerOptions = {
+ snapshot: Snapshot; previewArea?: PreviewArea; port: number; isSimulationRunning: boolean };
 
 const handleValidationError: ErrorRequestHandler = (error, _request, response, next) => {
   if (!(error instanceof ZodError)) return next(error);
@@ -44,6 +46,10 @@ export async function startFeedServer(options: FeedServerOptions): Promise<HttpS
       else response.json(simulator.buildResponse());
     }, delayMs);
     response.on('close', () => clearTimeout(timeout));
+  });
+
+  app.get('/preview-area', (_request, response) => {
+    response.json(options.previewArea);
   });
 
   app.put('/control/spots/:spotId', (request, response) => {

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { buildSnapshot } from '../sample/build-snapshot';
 import { FeedSimulator } from './feed-simulator';
 

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
 
