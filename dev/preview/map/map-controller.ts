@@ -1,0 +1,192 @@
+import type { FeatureCollection } from 'geojson';
+import {
+  LngLatBounds,
+  Map as MapLibreMap,
+  setWorkerUrl,
+  type GeoJSONSource,
+  type MapMouseEvent,
+  type Marker,
+  type StyleSpecification,
+} from 'maplibre-gl';
+
+import type { Palette } from '@/constants/design';
+import type { LatLng } from '@/lib/geometry';
+import type { MapViewProps } from '@/services/types';
+
+import { buildGroundLayers, buildLabelLayers } from './basemap-layers';
+import { createDriverMarker, createPinMarker } from './markers';
+import {
+  buildOverlayData,
+  buildOverlayLayers,
+  OVERLAY_SOURCE_NAMES,
+  SEGMENT_LAYER_IDS,
+} from './overlay-layers';
+
+/** MapLibre's tiles are 512 pixels wide, so its zoom is one less than Google's. */
+const ZOOM_OFFSET = -1;
+const INITIAL_ZOOM = 15 + ZOOM_OFFSET;
+const MAX_BOUNDS_ZOOM = 18 + ZOOM_OFFSET;
+/** Room for a pin at the edge of the bounds. */
+const BOUNDS_MARGIN_PX = 48;
+/** Overlays can cover the whole map at a large text size; bounds then fit this height. */
+const MIN_BOUNDS_HEIGHT_PX = 40;
+const CAMERA_DURATION_MS = 600;
+const PRESS_TOLERANCE_PX = 12;
+
+// Copied there by dev/stack/expo.ts.
+setWorkerUrl('/maplibre/worker.mjs');
+
+export type MapSetup = { basemap: FeatureCollection; initialCenter: LatLng };
+
+/** Keeps one MapLibre map in step with `MapViewProps`. */
+export class MapController {
+  private readonly map: MapLibreMap;
+  private readonly driverMarkers = { dot: createDriverMarker('dot'), arrow: createDriverMarker('arrow') };
+  private pinMarkers: Marker[] = [];
+  private isLoaded = false;
+  /** The last value drawn for each part of the map, serialised. */
+  private readonly drawnValues = new Map<string, string>();
+
+  constructor(
+    container: HTMLElement,
+    private readonly setup: MapSetup,
+    public props: MapViewProps,
+    private palette: Palette,
+  ) {
+    this.map = new MapLibreMap({
+      container,
+      style: this.buildStyle(),
+      center: setup.initialCenter,
+      zoom: INITIAL_ZOOM,
+      attributionControl: false,
+      fadeDuration: 0,
+    });
+    this.map.once('style.load', () => {
+      this.isLoaded = true;
+      this.drawContent();
+    });
+    this.map.on('resize', () => this.moveCamera(0));
+    this.map.on('click', (event) => this.pressSegmentAt(event));
+    for (const eventName of ['dragstart', 'zoomstart', 'rotatestart', 'pitchstart'] as const) {
+      this.map.on(eventName, (event) => event.originalEvent && this.props.onCameraGesture?.());
+    }
+    this.moveCamera(0);
+  }
+
+  update(props: MapViewProps, palette: Palette): void {
+    const { camera, padding } = this.props;
+    this.props = props;
+    this.palette = palette;
+    this.drawContent();
+
+    const isPaddingChanged = padding.top !== props.padding.top || padding.bottom !== props.padding.bottom;
+    if (camera !== props.camera || isPaddingChanged) this.moveCamera(CAMERA_DURATION_MS);
+  }
+
+  isVisible(): boolean {
+    return this.map.getContainer().checkVisibility();
+  }
+
+  isIdle(): boolean {
+    return this.isLoaded && this.map.loaded() && !this.map.isMoving();
+  }
+
+  getCenter(): LatLng {
+    const { lat, lng } = this.map.getCenter();
+    return { lat, lng };
+  }
+
+  remove(): void {
+    this.map.remove();
+  }
+
+  private buildStyle(): StyleSpecification {
+    const overlaySources = OVERLAY_SOURCE_NAMES.map((name) => [
+      name,
+      { type: 'geojson', data: buildOverlayData(name, this.props) },
+    ]);
+    return {
+      version: 8,
+      transition: { duration: 0 },
+      sources: {
+        basemap: { type: 'geojson', data: this.setup.basemap },
+        ...Object.fromEntries(overlaySources),
+      },
+      layers: [buildGroundLayers, buildLabelLayers, buildOverlayLayers].flatMap((buildLayers) =>
+        buildLayers(this.palette),
+      ),
+    };
+  }
+
+  private drawIfChanged(partName: string, value: unknown, draw: () => void): void {
+    const serializedValue = JSON.stringify(value);
+    if (this.drawnValues.get(partName) === serializedValue) return;
+    this.drawnValues.set(partName, serializedValue);
+    draw();
+  }
+
+  private drawContent(): void {
+    if (!this.isLoaded) return;
+    this.drawIfChanged('palette', this.palette, () => this.map.setStyle(this.buildStyle()));
+    this.drawIfChanged('pins', this.props.pins, () => this.drawPins());
+    this.drawIfChanged('driverMarker', this.props.driver, () => this.drawDriver());
+    for (const name of OVERLAY_SOURCE_NAMES) {
+      this.drawIfChanged(name, this.props[name], () =>
+        this.map.getSource<GeoJSONSource>(name)?.setData(buildOverlayData(name, this.props)),
+      );
+    }
+  }
+
+  private drawPins(): void {
+    this.pinMarkers.forEach((marker) => marker.remove());
+    this.pinMarkers = this.props.pins.map((pin, index, pins) =>
+      createPinMarker(pin, pins.length - index, () => this.props.onPinPress?.(pin.id)).addTo(this.map),
+    );
+  }
+
+  private drawDriver(): void {
+    const { driver } = this.props;
+    Object.values(this.driverMarkers).forEach((marker) => marker.remove());
+    if (!driver) return;
+    this.driverMarkers[driver.headingDegrees === null ? 'dot' : 'arrow']
+      .setLngLat(driver)
+      .setRotation(driver.headingDegrees ?? 0)
+      .addTo(this.map);
+  }
+
+  private moveCamera(duration: number): void {
+    const { camera, padding } = this.props;
+    const { clientWidth, clientHeight } = this.map.getContainer();
+    if (!camera || clientHeight === 0) return;
+
+    // An offset, unlike padding, moves the centre without shifting the vanishing point for good.
+    const offset: [number, number] = [0, (padding.top - padding.bottom) / 2];
+    if (camera.type === 'center') {
+      const { center, zoom, headingDegrees, pitchDegrees } = camera;
+      this.map.easeTo({ center, zoom: zoom + ZOOM_OFFSET, bearing: headingDegrees, pitch: pitchDegrees, offset, duration });
+      return;
+    }
+
+    const bounds = camera.positions.reduce((result, position) => result.extend(position), new LngLatBounds());
+    const freeHeight = clientHeight - padding.top - padding.bottom - 2 * BOUNDS_MARGIN_PX;
+    const verticalMargin = (clientHeight - Math.max(freeHeight, MIN_BOUNDS_HEIGHT_PX)) / 2;
+    const horizontalMargin = Math.min(BOUNDS_MARGIN_PX, clientWidth / 4);
+    const fit = this.map.cameraForBounds(bounds, {
+      padding: { top: verticalMargin, bottom: verticalMargin, left: horizontalMargin, right: horizontalMargin },
+      maxZoom: MAX_BOUNDS_ZOOM,
+      bearing: 0,
+    });
+    this.map.easeTo({ ...fit, pitch: 0, offset, duration });
+  }
+
+  private pressSegmentAt({ point: { x, y } }: MapMouseEvent): void {
+    const [segment] = this.map.queryRenderedFeatures(
+      [
+        [x - PRESS_TOLERANCE_PX, y - PRESS_TOLERANCE_PX],
+        [x + PRESS_TOLERANCE_PX, y + PRESS_TOLERANCE_PX],
+      ],
+      { layers: SEGMENT_LAYER_IDS },
+    );
+    if (segment) this.props.onSegmentPress?.(segment.properties.id as string);
+  }
+}

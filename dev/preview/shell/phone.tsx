@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { App } from '@/app';
+import type { Services } from '@/services/types';
+
+import { startDevice } from '../device/start-device';
+import { SystemBars } from './system-bars';
+
+/** The real app on the simulated phone, filling the window. */
+export function Phone() {
+  const [services, setServices] = useState<Services>();
+
+  useEffect(() => {
+    void startDevice().then(setServices);
+  }, []);
+
+  return (
+    services && (
+      <>
+        <App services={services} />
+        <SystemBars />
+      </>
+    )
+  );
+}
