@@ -50,6 +50,8 @@ async function runStack(resources: ResourceStack, isPhone: boolean): Promise<voi
       feedToken: process.env.FEED_TOKEN,
       graphDirectory: dataset.graphDirectory,
       corsOrigins: [`http://localhost:${expoPort}`, `http://${LOOPBACK_HOST}:${expoPort}`],
+      // INFO would print a line for each ingest between Expo's messages.
+      logLevel: process.env.LOG_LEVEL || 'WARNING',
       isAttached: true,
     }),
   );

@@ -16,6 +16,7 @@ type ApiServerOptions = {
   feedToken?: string;
   graphDirectory: string;
   corsOrigins: string[];
+  logLevel?: string;
   isAttached?: boolean;
 };
 
@@ -31,6 +32,7 @@ export function startApiServer(options: ApiServerOptions): ApiServer {
       FEED_TOKEN: options.feedToken,
       GRAPH_DIRECTORY: options.graphDirectory,
       CORS_ORIGINS: options.corsOrigins.join(),
+      LOG_LEVEL: options.logLevel,
       PYTHONUNBUFFERED: '1',
     },
   });

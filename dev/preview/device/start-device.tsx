@@ -3,9 +3,9 @@ import type { Services } from '@/services/types';
 import type { PreviewArea } from '../../feed-server/preview-area';
 import { getTopmostMap, listVisibleMaps } from '../map/map-registry';
 import { PreviewMapView } from '../map/preview-map-view';
+import { createCarControl } from './car-control';
 import { createPreviewServices, tapNotification } from './create-services';
 import { buildStationaryCar, deviceStore } from './device-store';
-import { createRouteDriver } from './route-driver';
 import { installTextScale } from './text-scale';
 import type { MapContent, PreviewControl, PreviewOptions } from './types';
 
@@ -25,20 +25,15 @@ function getMapContent(): MapContent | null {
 }
 
 function createControl(feedServerUrl: string): PreviewControl {
-  const routeDriver = createRouteDriver(() => getMapContent()?.route ?? null);
   return {
-    ...routeDriver,
+    ...createCarControl(() => getMapContent()?.route ?? null),
     feedServerUrl,
     device: deviceStore,
     getMapContent,
     tapNotification,
     isMapIdle: () => listVisibleMaps().every((map) => map.isIdle()),
     pressSegment: (segmentId) => getTopmostMap()?.props.onSegmentPress?.(segmentId),
-    moveCarToMapCenter() {
-      const center = getTopmostMap()?.getCenter();
-      routeDriver.stopDriving();
-      if (center) deviceStore.setState({ car: buildStationaryCar(center) });
-    },
+    getMapCenter: () => getTopmostMap()?.getCenter() ?? null,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import type { LatLng } from '@/lib/geometry';
 import type {
   LocationAccess,
   MapViewProps,
@@ -62,8 +63,9 @@ export interface PreviewControl {
   /** Whether every map on screen has finished moving and drawing. */
   isMapIdle(): boolean;
   pressSegment(segmentId: string): void;
-  /** Parks the car at the centre of the topmost map. */
-  moveCarToMapCenter(): void;
+  getMapCenter(): LatLng | null;
+  /** Ends any drive. By default the car is stationary, with no heading. */
+  moveCar(position: LatLng & Partial<Car>): void;
   /** Drives along the topmost map's route, following a reroute, and resolves when the car stops. */
   driveRoute(options?: DriveOptions): Promise<void>;
   stopDriving(): void;

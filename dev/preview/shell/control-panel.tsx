@@ -23,6 +23,12 @@ async function driveRoute(control: PreviewControl, fixIntervalMs?: number): Prom
   await control.driveRoute({ fixIntervalMs });
 }
 
+async function moveCarToMapCenter(control: PreviewControl): Promise<void> {
+  const center = control.getMapCenter();
+  if (!center) throw new Error('Open the map first.');
+  control.moveCar(center);
+}
+
 async function takeTargetSpot(control: PreviewControl): Promise<void> {
   const pins = control.getMapContent()?.pins ?? [];
   const target = pins.find(({ image }) => image === 'spot' || image === 'rank1');
@@ -78,7 +84,7 @@ export function ControlPanel({ control }: { control: PreviewControl }) {
           {renderButton('Drive 4×', () => driveRoute(control, FAST_FIX_INTERVAL_MS))}
           {renderButton('Stop', () => control.stopDriving())}
         </div>
-        {renderButton('Place the car at the map’s centre', () => control.moveCarToMapCenter())}
+        {renderButton('Place the car at the map’s centre', () => moveCarToMapCenter(control))}
         {renderButton('Take the target spot', () => takeTargetSpot(control))}
         {errorMessage && <p role="alert">{errorMessage}</p>}
       </section>

@@ -13,7 +13,7 @@ import {
 } from '@/lib/geometry';
 
 import { buildStationaryCar, deviceStore } from './device-store';
-import type { DriveOptions } from './types';
+import type { Car, DriveOptions } from './types';
 
 /** About 30 km/h, the limit in Paris. */
 const DEFAULT_SPEED_METERS_PER_SECOND = 8;
@@ -37,8 +37,8 @@ function getPositionAlong(route: Coordinates[], alongMeters: number): LatLng {
   return { lat, lng };
 }
 
-/** Moves the simulated car along the route that `getRoute` returns at each step. */
-export function createRouteDriver(getRoute: () => Coordinates[] | null) {
+/** Places the simulated car, or drives it along the route that `getRoute` returns at each step. */
+export function createCarControl(getRoute: () => Coordinates[] | null) {
   let alongMeters = 0;
   let activeDrive: AbortController | undefined;
 
@@ -73,11 +73,14 @@ export function createRouteDriver(getRoute: () => Coordinates[] | null) {
     return stepMeters;
   }
 
-  function stopDriving(): void {
+  function moveCar(position: LatLng & Partial<Car>): void {
     activeDrive?.abort();
-    deviceStore.setState(({ car }) => ({
-      car: car && buildStationaryCar({ ...car, speedMetersPerSecond: 0 }),
-    }));
+    deviceStore.setState({ car: buildStationaryCar(position) });
+  }
+
+  function stopDriving(): void {
+    const { car } = deviceStore.getState();
+    if (car) moveCar({ ...car, speedMetersPerSecond: 0 });
   }
 
   async function driveRoute({
@@ -101,5 +104,5 @@ export function createRouteDriver(getRoute: () => Coordinates[] | null) {
     }
   }
 
-  return { driveRoute, stopDriving };
+  return { moveCar, driveRoute, stopDriving };
 }

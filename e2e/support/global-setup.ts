@@ -1,0 +1,10 @@
+import { prepareDataset } from '../../dev/stack/dataset';
+import { exportPreview } from '../../dev/stack/expo';
+import { getDataDirectory } from './preview-stack';
+
+/** Builds what the workers share, outside any test's timeout. */
+export default async function setUpTestRun(): Promise<void> {
+  const dataDirectories = new Set([getDataDirectory('sample'), getDataDirectory('batignolles')]);
+  for (const dataDirectory of dataDirectories) await prepareDataset(dataDirectory);
+  if (!process.env.PREVIEW_URL) await exportPreview();
+}
