@@ -22,7 +22,12 @@ export default defineConfig<object, StackOptions>({
   },
   projects: [
     { name: 'sample', testMatch: '*.spec.ts' },
-    { name: 'real-data', testMatch: '*.spec.ts', grep: /@real-data/, use: { dataset: 'batignolles' } },
+    {
+      name: 'real-data',
+      testMatch: '*.spec.ts',
+      grep: /@real-data/,
+      use: { dataset: 'batignolles' },
+    },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

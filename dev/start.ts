@@ -56,7 +56,9 @@ async function runStack(resources: ResourceStack, isPhone: boolean): Promise<voi
     }),
   );
   if (!process.env.FEED_URL) await waitForIngest(api);
-  console.log(`\nAPI: ${api.url}\nStand-in feed: ${feedServer.url} (${snapshot.spots.length} spots)\n`);
+  console.log(
+    `\nAPI: ${api.url}\nStand-in feed: ${feedServer.url} (${snapshot.spots.length} spots)\n`,
+  );
 
   const expo = resources.add(
     isPhone
@@ -64,7 +66,8 @@ async function runStack(resources: ResourceStack, isPhone: boolean): Promise<voi
       : await startPreviewBundler(expoPort, { apiUrl: api.url, feedServerUrl: feedServer.url }),
   );
   const exitCode = await Promise.race([expo.exitCode, api.exitCode]);
-  if (exitCode) throw new Error(`${api.isRunning() ? 'Expo' : 'The API'} exited with code ${exitCode}.`);
+  if (exitCode)
+    throw new Error(`${api.isRunning() ? 'Expo' : 'The API'} exited with code ${exitCode}.`);
 }
 
 async function main(): Promise<void> {

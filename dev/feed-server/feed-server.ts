@@ -23,7 +23,11 @@ const spotUpdateSchema = z.strictObject({ status: spotStatusSchema });
 export type Fault = z.infer<typeof faultSchema>;
 
 type FeedServerOptions = {
- snapshot: Snapshot; previewArea?: PreviewArea; port: number; isSimulationRunning: boolean };
+  snapshot: Snapshot;
+  previewArea?: PreviewArea;
+  port: number;
+  isSimulationRunning: boolean;
+};
 
 const handleValidationError: ErrorRequestHandler = (error, _request, response, next) => {
   if (!(error instanceof ZodError)) return next(error);

@@ -63,7 +63,9 @@ export class FeedSimulator {
     const updatedAt = new Date().toISOString();
     const spots = [...this.spots.values()].map((spot) => spot.record);
 
-    const spotsBySegmentId = new Map(this.snapshot.segments.map(({ id }) => [id, [] as SpotRecord[]]));
+    const spotsBySegmentId = new Map(
+      this.snapshot.segments.map(({ id }) => [id, [] as SpotRecord[]]),
+    );
     spots.forEach((spot) => spotsBySegmentId.get(spot.segmentId)?.push(spot));
 
     const segments = this.snapshot.segments.map((segment) => {

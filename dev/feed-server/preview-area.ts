@@ -58,7 +58,9 @@ function buildFeature({ nodes, tags = {} }: OsmWay, positions: Map<number, Posit
 
 async function readBasemap(streetsFile: string): Promise<FeatureCollection> {
   const content = await readFile(streetsFile);
-  const elements = streetsFile.endsWith('.pbf') ? parseOsmPbf(content).elements : parseOsmXml(content);
+  const elements = streetsFile.endsWith('.pbf')
+    ? parseOsmPbf(content).elements
+    : parseOsmXml(content);
   const nodes = elements.filter((element) => element.type === 'node');
   const positions = new Map(nodes.map(({ id, lat, lon }) => [id, [lon, lat]]));
   const ways = elements.filter((element) => element.type === 'way');
@@ -84,6 +86,9 @@ function findCarStart({ segments, spots }: Snapshot): PreviewArea['carStart'] {
   return nearestStart;
 }
 
-export async function readPreviewArea(streetsFile: string, snapshot: Snapshot): Promise<PreviewArea> {
+export async function readPreviewArea(
+  streetsFile: string,
+  snapshot: Snapshot,
+): Promise<PreviewArea> {
   return { basemap: await readBasemap(streetsFile), carStart: findCarStart(snapshot) };
 }

@@ -14,7 +14,9 @@ function listDrivableEdges(): Edge[] {
     listBlocks(street).flatMap(({ start, end }) => {
       const forward: Edge = [start.join(), end.join()];
       const backward: Edge = [end.join(), start.join()];
-      return { both: [forward, backward], forward: [forward], backward: [backward] }[street.traffic];
+      return { both: [forward, backward], forward: [forward], backward: [backward] }[
+        street.traffic
+      ];
     }),
   );
 }

@@ -23,7 +23,9 @@ export function findChromiumExecutable(): string {
     : ['chromium', 'chromium-browser', 'google-chrome'];
   const executable = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (executable) return executable;
-  throw new Error(`Chromium was not found as ${names.join(', ')}: install it or set CHROMIUM_PATH.`);
+  throw new Error(
+    `Chromium was not found as ${names.join(', ')}: install it or set CHROMIUM_PATH.`,
+  );
 }
 
 /** Returns the port that the environment variable `name` selects, after checking that it is free. */

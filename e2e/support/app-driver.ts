@@ -29,14 +29,11 @@ export class AppDriver {
 
   static async attach(page: Page, stack: PreviewStack): Promise<AppDriver> {
     const driver = new AppDriver(page, stack);
-    await page.exposeFunction(
-      'getPreviewOptions',
-      (): PreviewOptions => ({
-        apiUrl: stack.api.url,
-        feedServerUrl: stack.feedServerUrl,
-        settings: driver.launchSettings,
-      }),
-    );
+    await page.exposeFunction('getPreviewOptions', (): PreviewOptions => ({
+      apiUrl: stack.api.url,
+      feedServerUrl: stack.feedServerUrl,
+      settings: driver.launchSettings,
+    }));
     return driver;
   }
 
@@ -48,7 +45,10 @@ export class AppDriver {
   }
 
   /** Launches the app and completes onboarding, which leads to the map. */
-  async open({ settings, ...choices }: OnboardingChoices & { settings?: Partial<DeviceSettings> } = {}): Promise<void> {
+  async open({
+    settings,
+    ...choices
+  }: OnboardingChoices & { settings?: Partial<DeviceSettings> } = {}): Promise<void> {
     await this.launch(settings);
     await completeOnboarding(this.page, choices);
   }

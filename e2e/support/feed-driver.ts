@@ -25,7 +25,11 @@ export class FeedDriver {
   }
 
   /** With `isAwaited` false, resolves as soon as upstream has changed. */
-  async setSpotStatus(spotId: string, status: SpotStatus, { isAwaited = true } = {}): Promise<void> {
+  async setSpotStatus(
+    spotId: string,
+    status: SpotStatus,
+    { isAwaited = true } = {},
+  ): Promise<void> {
     this.isModified = true;
     await this.stack.feedClient.setSpotStatus(spotId, status);
     if (isAwaited) await waitForIngest(this.stack.api);

@@ -3,7 +3,12 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './app-driver';
 import { ConsoleMonitor } from './console-monitor';
 import { FeedDriver } from './feed-driver';
-import { getDataDirectory, startPreviewStack, type DatasetName, type PreviewStack } from './preview-stack';
+import {
+  getDataDirectory,
+  startPreviewStack,
+  type DatasetName,
+  type PreviewStack,
+} from './preview-stack';
 import { saveScreenshots } from './screenshots';
 
 const STACK_TIMEOUT_MS = 120_000;

@@ -20,7 +20,10 @@ export async function startPreviewStack(dataDirectory?: string): Promise<Preview
     : await serveExportedPreview();
 
   try {
-    const stack = await startTestStack({ dataDirectory, corsOrigins: [new URL(preview.url).origin] });
+    const stack = await startTestStack({
+      dataDirectory,
+      corsOrigins: [new URL(preview.url).origin],
+    });
     return { ...stack, previewUrl: preview.url, stop: () => stack.stop().finally(preview.stop) };
   } catch (error) {
     await preview.stop();

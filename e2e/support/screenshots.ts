@@ -70,7 +70,10 @@ async function saveOverview(page: Page, screenshots: Screenshot[], file: string)
       </figure>`,
   );
   const browser = page.context().browser()!;
-  const overviewPage = await browser.newPage({ viewport: { width: OVERVIEW_WIDTH_PX, height: 1 }, deviceScaleFactor: 1 });
+  const overviewPage = await browser.newPage({
+    viewport: { width: OVERVIEW_WIDTH_PX, height: 1 },
+    deviceScaleFactor: 1,
+  });
   await overviewPage.setContent(`
     <main style="display: inline-flex; flex-wrap: wrap; gap: 12px; background: #888; font: 16px sans-serif">
       ${figures.join('')}
@@ -83,11 +86,17 @@ async function saveOverview(page: Page, screenshots: Screenshot[], file: string)
  * Saves the current state as screenshots/<stateName>/<variant>.png for each variant that matches
  * SCREENSHOT_VARIANTS, and all of them side by side as screenshots/<stateName>.png.
  */
-export async function saveScreenshots(page: Page, app: AppDriver, stateName: string): Promise<void> {
+export async function saveScreenshots(
+  page: Page,
+  app: AppDriver,
+  stateName: string,
+): Promise<void> {
   const pattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
   const variants = VARIANTS.filter(({ name }) => pattern.test(name));
   if (variants.length === 0) {
-    throw new Error(`SCREENSHOT_VARIANTS=${pattern.source} matches no name like ${VARIANTS[0]!.name}.`);
+    throw new Error(
+      `SCREENSHOT_VARIANTS=${pattern.source} matches no name like ${VARIANTS[0]!.name}.`,
+    );
   }
 
   // The pointer would leave the last pressed control hovered.

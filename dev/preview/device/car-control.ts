@@ -49,7 +49,8 @@ export function createCarControl(getRoute: () => Coordinates[] | null) {
     );
     if (knownMeters !== undefined) return knownMeters;
     const line = lineString(toGeoJsonLine(route));
-    return nearestPointOnLine(line, toGeoJsonPosition(car), { units: 'meters' }).properties.totalDistance;
+    return nearestPointOnLine(line, toGeoJsonPosition(car), { units: 'meters' }).properties
+      .totalDistance;
   }
 
   /** Returns the distance driven, which is 0 once the car has arrived or has no route. */

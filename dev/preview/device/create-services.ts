@@ -106,11 +106,20 @@ export function createPreviewServices(apiUrl: string, MapView: Services['MapView
       playSuccess: () => appendRecord('haptics', 'success'),
     },
     watchConnectivity: (listener) =>
-      subscribe((state) => state.isOnline, (isOnline) => listener(isOnline), { fireImmediately: true }),
-    watchForeground: (listener) => subscribe((state) => state.isForeground, (isForeground) => listener(isForeground)),
+      subscribe(
+        (state) => state.isOnline,
+        (isOnline) => listener(isOnline),
+        { fireImmediately: true },
+      ),
+    watchForeground: (listener) =>
+      subscribe(
+        (state) => state.isForeground,
+        (isForeground) => listener(isForeground),
+      ),
     keepScreenAwake: () => holdCounter('keepAwakeCount'),
-    openSettings: async () =>
-      setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 })),
+    async openSettings() {
+      setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 }));
+    },
     setNativeAppearance: (appearance) => setState({ appearance }),
   };
 }

@@ -4,7 +4,8 @@ import { Dimensions, type TextProps } from 'react-native';
 import { deviceStore } from './device-store';
 
 /** react-native-web sets `dir` on each outermost Text and on each TextInput. */
-const TEXT_SELECTOR = '#root [dir="auto"], #root [dir="auto"] span, [aria-modal] [dir="auto"], select';
+const TEXT_SELECTOR =
+  '#root [dir="auto"], #root [dir="auto"] span, [aria-modal] [dir="auto"], select';
 
 type Fiber = { return: Fiber | null; memoizedProps: TextProps | null };
 
@@ -25,7 +26,7 @@ function scaleLength(length: string, scale: number): string {
 
 function scaleText(): void {
   const { textScale } = deviceStore.getState();
-  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+  const elements = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR));
   elements.forEach((element) => element.removeAttribute('data-scaled-text'));
   if (textScale === 1) return;
 
@@ -41,6 +42,8 @@ function scaleText(): void {
 
 /** Call before the first render, so that the app's Dimensions listeners run after this one. */
 export function installTextScale(): void {
+  // The first read measures the window again, which would reset a scale applied before it.
+  Dimensions.get('window');
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = deviceStore.getState().textScale;
   });

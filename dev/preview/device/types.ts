@@ -1,12 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { LatLng } from '@/lib/geometry';
-import type {
-  LocationAccess,
-  MapViewProps,
-  NotificationText,
-  PositionFix,
-} from '@/services/types';
+import type { LocationAccess, MapViewProps, NotificationText, PositionFix } from '@/services/types';
 
 export type Car = Omit<PositionFix, 'timestampMs'>;
 

@@ -35,7 +35,17 @@ function getRoadWidth(casingPixels: number): ExpressionSpecification {
       localPixels + casingPixels,
       localPixels * 0.4 + casingPixels,
     );
-  return ['interpolate', ['exponential', 1.6], ['zoom'], 12, getStop(0.8), 15, getStop(7), 19, getStop(70)];
+  return [
+    'interpolate',
+    ['exponential', 1.6],
+    ['zoom'],
+    12,
+    getStop(0.8),
+    15,
+    getStop(7),
+    19,
+    getStop(70),
+  ];
 }
 
 export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
@@ -52,7 +62,13 @@ export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
 
   return [
     { id: 'land', type: 'background', paint: { 'background-color': map.land } },
-    { id: 'parks', type: 'fill', source: 'basemap', filter: IS_PARK, paint: { 'fill-color': map.park } },
+    {
+      id: 'parks',
+      type: 'fill',
+      source: 'basemap',
+      filter: IS_PARK,
+      paint: { 'fill-color': map.park },
+    },
     {
       id: 'railways',
       type: 'fill',
@@ -60,7 +76,11 @@ export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
       filter: IS_RAILWAY,
       paint: { 'fill-color': map.roadCasing, 'fill-opacity': 0.55 },
     },
-    { ...roadLayer, id: 'road-casings', paint: { 'line-color': map.roadCasing, 'line-width': getRoadWidth(2) } },
+    {
+      ...roadLayer,
+      id: 'road-casings',
+      paint: { 'line-color': map.roadCasing, 'line-width': getRoadWidth(2) },
+    },
     {
       ...roadLayer,
       id: 'roads',
@@ -73,7 +93,7 @@ export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
 }
 
 export function buildLabelLayers({ map, success }: Palette): LayerSpecification[] {
-  const haloPaint = { 'text-halo-color': map.labelHalo, 'text-halo-width': 1.4 };
+  const haloPaint = { 'text-halo-color': map.labelHalo, 'text-halo-width': 1.6 };
 
   return [
     {
@@ -102,7 +122,15 @@ export function buildLabelLayers({ map, success }: Palette): LayerSpecification[
         'symbol-sort-key': matchRoadClass(0, 1, 2, 3),
         'text-field': ['get', 'name'],
         'text-font': [FONT_FAMILY.medium],
-        'text-size': ['interpolate', ['linear'], ['zoom'], 14, matchRoadClass(10.5, 10, 9.5, 9), 18, 14],
+        'text-size': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          14,
+          matchRoadClass(10.5, 10, 9.5, 9),
+          18,
+          14,
+        ],
         'text-letter-spacing': 0.01,
         // Beside the centre line, which the availability and route lines cover.
         'text-offset': [0, -1.05],

@@ -41,7 +41,10 @@ export type MapSetup = { basemap: FeatureCollection; initialCenter: LatLng };
 /** Keeps one MapLibre map in step with `MapViewProps`. */
 export class MapController {
   private readonly map: MapLibreMap;
-  private readonly driverMarkers = { dot: createDriverMarker('dot'), arrow: createDriverMarker('arrow') };
+  private readonly driverMarkers = {
+    dot: createDriverMarker('dot'),
+    arrow: createDriverMarker('arrow'),
+  };
   private pinMarkers: Marker[] = [];
   private isLoaded = false;
   /** The last value drawn for each part of the map, serialised. */
@@ -79,7 +82,8 @@ export class MapController {
     this.palette = palette;
     this.drawContent();
 
-    const isPaddingChanged = padding.top !== props.padding.top || padding.bottom !== props.padding.bottom;
+    const isPaddingChanged =
+      padding.top !== props.padding.top || padding.bottom !== props.padding.bottom;
     if (camera !== props.camera || isPaddingChanged) this.moveCamera(CAMERA_DURATION_MS);
   }
 
@@ -112,7 +116,7 @@ export class MapController {
         basemap: { type: 'geojson', data: this.setup.basemap },
         ...Object.fromEntries(overlaySources),
       },
-      layers: [buildGroundLayers, buildLabelLayers, buildOverlayLayers].flatMap((buildLayers) =>
+      layers: [buildGroundLayers, buildOverlayLayers, buildLabelLayers].flatMap((buildLayers) =>
         buildLayers(this.palette),
       ),
     };
@@ -140,7 +144,9 @@ export class MapController {
   private drawPins(): void {
     this.pinMarkers.forEach((marker) => marker.remove());
     this.pinMarkers = this.props.pins.map((pin, index, pins) =>
-      createPinMarker(pin, pins.length - index, () => this.props.onPinPress?.(pin.id)).addTo(this.map),
+      createPinMarker(pin, pins.length - index, () => this.props.onPinPress?.(pin.id)).addTo(
+        this.map,
+      ),
     );
   }
 
@@ -163,16 +169,31 @@ export class MapController {
     const offset: [number, number] = [0, (padding.top - padding.bottom) / 2];
     if (camera.type === 'center') {
       const { center, zoom, headingDegrees, pitchDegrees } = camera;
-      this.map.easeTo({ center, zoom: zoom + ZOOM_OFFSET, bearing: headingDegrees, pitch: pitchDegrees, offset, duration });
+      this.map.easeTo({
+        center,
+        zoom: zoom + ZOOM_OFFSET,
+        bearing: headingDegrees,
+        pitch: pitchDegrees,
+        offset,
+        duration,
+      });
       return;
     }
 
-    const bounds = camera.positions.reduce((result, position) => result.extend(position), new LngLatBounds());
+    const bounds = camera.positions.reduce(
+      (result, position) => result.extend(position),
+      new LngLatBounds(),
+    );
     const freeHeight = clientHeight - padding.top - padding.bottom - 2 * BOUNDS_MARGIN_PX;
     const verticalMargin = (clientHeight - Math.max(freeHeight, MIN_BOUNDS_HEIGHT_PX)) / 2;
     const horizontalMargin = Math.min(BOUNDS_MARGIN_PX, clientWidth / 4);
     const fit = this.map.cameraForBounds(bounds, {
-      padding: { top: verticalMargin, bottom: verticalMargin, left: horizontalMargin, right: horizontalMargin },
+      padding: {
+        top: verticalMargin,
+        bottom: verticalMargin,
+        left: horizontalMargin,
+        right: horizontalMargin,
+      },
       maxZoom: MAX_BOUNDS_ZOOM,
       bearing: 0,
     });

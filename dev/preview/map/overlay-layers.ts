@@ -21,8 +21,13 @@ const FEATURE_BUILDERS: Record<OverlaySourceName, (props: MapViewProps) => Featu
   coverage: ({ coverage }) =>
     coverage
       ? [
-          polygon([WORLD_RING, ...coverage.flatMap((rings) => rings.slice(0, 1).map(toGeoJsonLine))]),
-          ...coverage.flatMap((rings) => rings.slice(1).map((ring) => polygon([toGeoJsonLine(ring)]))),
+          polygon([
+            WORLD_RING,
+            ...coverage.flatMap((rings) => rings.slice(0, 1).map(toGeoJsonLine)),
+          ]),
+          ...coverage.flatMap((rings) =>
+            rings.slice(1).map((ring) => polygon([toGeoJsonLine(ring)])),
+          ),
         ]
       : [],
   segments: ({ segments }) =>
@@ -34,7 +39,8 @@ const FEATURE_BUILDERS: Record<OverlaySourceName, (props: MapViewProps) => Featu
     const ring = Array.from({ length: CIRCLE_VERTEX_COUNT + 1 }, (_, index) => {
       const bearingDegrees = ((index % CIRCLE_VERTEX_COUNT) * 360) / CIRCLE_VERTEX_COUNT;
       const options = { units: 'meters' } as const;
-      return destination(toGeoJsonPosition(driver), radiusMeters, bearingDegrees, options).geometry.coordinates;
+      return destination(toGeoJsonPosition(driver), radiusMeters, bearingDegrees, options).geometry
+        .coordinates;
     });
     return [polygon([ring])];
   },
@@ -48,7 +54,12 @@ const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 export function buildOverlayLayers({ map, accent }: Palette): LayerSpecification[] {
   return [
-    { id: 'outside-coverage', type: 'fill', source: 'coverage', paint: { 'fill-color': map.outsideCoverage } },
+    {
+      id: 'outside-coverage',
+      type: 'fill',
+      source: 'coverage',
+      paint: { 'fill-color': map.outsideCoverage },
+    },
     {
       id: 'coverage-outline',
       type: 'line',
@@ -70,7 +81,11 @@ export function buildOverlayLayers({ map, accent }: Palette): LayerSpecification
       type: 'line',
       source: 'segments',
       filter: ['get', 'isHatched'],
-      paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'], 'line-dasharray': [1.2, 1] },
+      paint: {
+        'line-color': ['get', 'color'],
+        'line-width': ['get', 'width'],
+        'line-dasharray': [1.2, 1],
+      },
     },
     {
       id: 'route-casing',

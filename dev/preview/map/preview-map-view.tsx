@@ -14,7 +14,8 @@ export function PreviewMapView({ basemap, initialCenter, ...props }: MapViewProp
   const controllerRef = useRef<MapController>(null);
 
   const createController = useEffectEvent(
-    (container: HTMLElement) => new MapController(container, { basemap, initialCenter }, props, palette),
+    (container: HTMLElement) =>
+      new MapController(container, { basemap, initialCenter }, props, palette),
   );
 
   useEffect(() => {

@@ -16,7 +16,9 @@ const SELECT_OPTIONS = {
     servicesOff: 'Switched off',
   },
   notificationPermission: { undetermined: 'Not asked yet', granted: 'Allowed', denied: 'Denied' },
-} satisfies { [Name in 'locationAccess' | 'notificationPermission']: Record<DeviceSettings[Name], string> };
+} satisfies {
+  [Name in 'locationAccess' | 'notificationPermission']: Record<DeviceSettings[Name], string>;
+};
 
 async function driveRoute(control: PreviewControl, fixIntervalMs?: number): Promise<void> {
   if (!control.getMapContent()?.route) throw new Error('Tap Go first: there is no route yet.');
@@ -53,10 +55,18 @@ export function ControlPanel({ control }: { control: PreviewControl }) {
     </button>
   );
 
-  const renderCheckbox = (label: string, isChecked: boolean, onChange: (isChecked: boolean) => void) => (
+  const renderCheckbox = (
+    label: string,
+    isChecked: boolean,
+    onChange: (isChecked: boolean) => void,
+  ) => (
     <label>
       {label}
-      <input type="checkbox" checked={isChecked} onChange={(event) => onChange(event.target.checked)} />
+      <input
+        type="checkbox"
+        checked={isChecked}
+        onChange={(event) => onChange(event.target.checked)}
+      />
     </label>
   );
 
@@ -91,9 +101,15 @@ export function ControlPanel({ control }: { control: PreviewControl }) {
 
       <section>
         <h2>Phone</h2>
-        {renderCheckbox('Offline', !device.isOnline, (isOffline) => setState({ isOnline: !isOffline }))}
-        {renderCheckbox('In the background', !device.isForeground, (isBackground) => setState({ isForeground: !isBackground }))}
-        {renderCheckbox('200% text', device.textScale > 1, (isLarge) => setState({ textScale: isLarge ? 2 : 1 }))}
+        {renderCheckbox('Offline', !device.isOnline, (isOffline) =>
+          setState({ isOnline: !isOffline }),
+        )}
+        {renderCheckbox('In the background', !device.isForeground, (isBackground) =>
+          setState({ isForeground: !isBackground }),
+        )}
+        {renderCheckbox('200% text', device.textScale > 1, (isLarge) =>
+          setState({ textScale: isLarge ? 2 : 1 }),
+        )}
         {renderSelect('Location', 'locationAccess')}
         {renderSelect('Notifications', 'notificationPermission')}
       </section>
@@ -102,7 +118,9 @@ export function ControlPanel({ control }: { control: PreviewControl }) {
         <h2>Last heard</h2>
         <p>{device.utterances.at(-1)?.text ?? 'Spoken guidance and notifications appear here.'}</p>
         {notification &&
-          renderButton(`${notification.title}: ${notification.body}`, () => control.tapNotification(notification.zoneId))}
+          renderButton(`${notification.title}: ${notification.body}`, () =>
+            control.tapNotification(notification.zoneId),
+          )}
       </section>
     </>
   );

@@ -16,7 +16,16 @@ export function SystemBars() {
           {SIGNAL_BAR_HEIGHTS.map((height, index) => (
             <rect key={height} x={index * 5} y={13.5 - height} width="3.2" height={height} rx="1" />
           ))}
-          <rect x="26.5" y="1.5" width="24" height="12" rx="3.8" fill="none" stroke="currentColor" opacity="0.4" />
+          <rect
+            x="26.5"
+            y="1.5"
+            width="24"
+            height="12"
+            rx="3.8"
+            fill="none"
+            stroke="currentColor"
+            opacity="0.4"
+          />
           <rect x="28.5" y="3.5" width="20" height="8" rx="2" />
           <rect x="52" y="5.5" width="1.5" height="4" rx="0.75" opacity="0.4" />
         </svg>
