@@ -1,8 +1,8 @@
-import { buildSnapshot } from '../sample/build-snapshot';
-import type { HttpServer } from '../stack/http-server';
 import { createFeedClient, type FeedClient } from './feed-client';
 import { startFeedServer } from './feed-server';
 import { snapshotSchema, type Snapshot } from './snapshot';
+import { buildSnapshot } from '../sample/build-snapshot';
+import type { HttpServer } from '../stack/http-server';
 
 const snapshot = buildSnapshot();
 let server: HttpServer;

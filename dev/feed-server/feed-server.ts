@@ -2,10 +2,10 @@ import cors from 'cors';
 import express, { type ErrorRequestHandler } from 'express';
 import { z, ZodError } from 'zod';
 
-import { listenOnLoopback, type HttpServer } from '../stack/http-server';
 import { FeedSimulator } from './feed-simulator';
 import type { PreviewArea } from './preview-area';
 import { snapshotSchema, spotStatusSchema, type Snapshot } from './snapshot';
+import { listenOnLoopback, type HttpServer } from '../stack/http-server';
 
 const SIMULATION_STEP_SECONDS = 1;
 /** Fits a snapshot of all of Paris. */

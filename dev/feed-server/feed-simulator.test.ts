@@ -1,5 +1,5 @@
-import { buildSnapshot } from '../sample/build-snapshot';
 import { FeedSimulator } from './feed-simulator';
+import { buildSnapshot } from '../sample/build-snapshot';
 
 const snapshot = buildSnapshot();
 

@@ -3,10 +3,10 @@ import { polygon } from '@turf/helpers';
 import type { Position } from 'geojson';
 import seedrandom, { type PRNG } from 'seedrandom';
 
-import { drawProbability, getVacancyRatio } from '../feed-server/occupancy';
-import type { SpotRecord, SpotStatus, Snapshot } from '../feed-server/snapshot';
 import { getRoadsidePosition, listBlocks, listStreets, parseRing, type Block } from './geometry';
 import { ZONE_TABLE } from './neighborhood';
+import { drawProbability, getVacancyRatio } from '../feed-server/occupancy';
+import type { SpotRecord, SpotStatus, Snapshot } from '../feed-server/snapshot';
 
 const SEED = 'batignolles';
 const SPOT_LENGTH_METERS = 5.5;

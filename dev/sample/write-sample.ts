@@ -1,8 +1,7 @@
+import { stringify } from 'csv-stringify/sync';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-
-import { stringify } from 'csv-stringify/sync';
 
 import { buildAddresses } from './build-addresses';
 import { buildOsm } from './build-osm';

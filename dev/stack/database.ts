@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
-
 import { Client, DatabaseError, defaults, escapeIdentifier } from 'pg';
 
 const UNDEFINED_DATABASE_CODE = '3D000';

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { writeSample, type DataFiles } from '../sample/write-sample';
 import { hashFiles, runIfChanged } from './build-cache';
 import { runProcess, type ProcessOptions } from './child-process';
 import { CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths';
 import { findServerExecutable } from './prerequisites';
+import { writeSample, type DataFiles } from '../sample/write-sample';
 
 export type Dataset = DataFiles & { graphDirectory: string };
 

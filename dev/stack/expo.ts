@@ -1,7 +1,6 @@
+import express from 'express';
 import { cp, readdir } from 'node:fs/promises';
 import path from 'node:path';
-
-import express from 'express';
 
 import { hashFiles, runIfChanged } from './build-cache';
 import { runProcess, startProcess, type ChildProcess } from './child-process';

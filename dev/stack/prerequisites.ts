@@ -1,7 +1,6 @@
+import getPort from 'get-port';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
-import getPort from 'get-port';
 import which from 'which';
 
 import { SERVER_DIRECTORY } from './paths';

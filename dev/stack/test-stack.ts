@@ -1,9 +1,5 @@
 import getPort from 'get-port';
 
-import { createFeedClient, type FeedClient } from '../feed-server/feed-client';
-import { startFeedServer } from '../feed-server/feed-server';
-import { readPreviewArea } from '../feed-server/preview-area';
-import { readSnapshot, type Snapshot } from '../feed-server/snapshot';
 import { startApiServer, waitForIngest, type ApiServer } from './api-server';
 import { runProcess } from './child-process';
 import { createTemporaryDatabase } from './database';
@@ -11,6 +7,10 @@ import { prepareDataset } from './dataset';
 import { LOOPBACK_HOST } from './http-server';
 import { findServerExecutable } from './prerequisites';
 import { ResourceStack } from './resource-stack';
+import { createFeedClient, type FeedClient } from '../feed-server/feed-client';
+import { startFeedServer } from '../feed-server/feed-server';
+import { readPreviewArea } from '../feed-server/preview-area';
+import { readSnapshot, type Snapshot } from '../feed-server/snapshot';
 
 type TestStackOptions = {
   /** Defaults to the sample. */

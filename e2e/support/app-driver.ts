@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { LatLng } from '@/lib/geometry';
 
+import { completeOnboarding, type OnboardingChoices } from './onboarding';
+import type { PreviewStack } from './preview-stack';
 import type {
   Car,
   DeviceSettings,
@@ -10,8 +12,6 @@ import type {
   MapContent,
   PreviewOptions,
 } from '../../dev/preview/device/types';
-import { completeOnboarding, type OnboardingChoices } from './onboarding';
-import type { PreviewStack } from './preview-stack';
 
 /** Twenty times real time. */
 const FAST_FIX_INTERVAL_MS = 50;

@@ -1,6 +1,6 @@
+import { getDataDirectory } from './preview-stack';
 import { prepareDataset } from '../../dev/stack/dataset';
 import { exportPreview } from '../../dev/stack/expo';
-import { getDataDirectory } from './preview-stack';
 
 /** Builds what the workers share, outside any test's timeout. */
 export default async function setUpTestRun(): Promise<void> {

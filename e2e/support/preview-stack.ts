@@ -8,9 +8,9 @@ export type PreviewStack = TestStack & { previewUrl: string };
 
 /** Returns undefined for the sample, and for real data while TEST_DATA_DIRECTORY is unset. */
 export function getDataDirectory(dataset: DatasetName): string | undefined {
-  const { TEST_DATA_DIRECTORY } = process.env;
-  if (dataset === 'sample' || !TEST_DATA_DIRECTORY) return undefined;
-  return path.resolve(TEST_DATA_DIRECTORY, dataset);
+  const testDataDirectory = process.env.TEST_DATA_DIRECTORY;
+  if (dataset === 'sample' || !testDataDirectory) return undefined;
+  return path.resolve(testDataDirectory, dataset);
 }
 
 /** Starts a test stack for the preview at PREVIEW_URL or, by default, for `exportPreview`'s output. */

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { findAccessibilityViolations } from './accessibility';
 import type { AppDriver } from './app-driver';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './browser';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 /** The layout counts as final after this long without a DOM change. */

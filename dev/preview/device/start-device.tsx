@@ -1,13 +1,13 @@
 import type { Services } from '@/services/types';
 
-import type { PreviewArea } from '../../feed-server/preview-area';
-import { getTopmostMap, listVisibleMaps } from '../map/map-registry';
-import { PreviewMapView } from '../map/preview-map-view';
 import { createCarControl } from './car-control';
 import { createPreviewServices, tapNotification } from './create-services';
 import { buildStationaryCar, deviceStore } from './device-store';
 import { installTextScale } from './text-scale';
 import type { MapContent, PreviewControl, PreviewOptions } from './types';
+import type { PreviewArea } from '../../feed-server/preview-area';
+import { getTopmostMap, listVisibleMaps } from '../map/map-registry';
+import { PreviewMapView } from '../map/preview-map-view';
 
 async function readOptions(): Promise<PreviewOptions> {
   if (window.getPreviewOptions) return window.getPreviewOptions();

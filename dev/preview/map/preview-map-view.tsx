@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapViewProps } from '@/services/types';
 
-import { useDevicePalette } from '../device/use-device-palette';
 import { MapController, type MapSetup } from './map-controller';
 import { mountedMaps } from './map-registry';
+import { useDevicePalette } from '../device/use-device-palette';
 
 /** The stand-in for the Google map: MapLibre, drawing the dataset's own streets. */
 export function PreviewMapView({ basemap, initialCenter, ...props }: MapViewProps & MapSetup) {

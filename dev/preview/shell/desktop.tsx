@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { PreviewControl } from '../device/types';
 import { ControlPanel } from './control-panel';
+import type { PreviewControl } from '../device/types';
 import './desktop.css';
 
 /** The frame defines a new `window.preview` each time it reloads. */

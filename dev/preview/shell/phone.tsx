@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { App } from '@/app';
 import type { Services } from '@/services/types';
 
-import { startDevice } from '../device/start-device';
 import { SystemBars } from './system-bars';
+import { startDevice } from '../device/start-device';
 
 /** The real app on the simulated phone, filling the window. */
 export function Phone() {
