@@ -1,0 +1,37 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  openSettings: 'Open Settings',
+  enableLocation: 'Enable location',
+  saveFailed: 'Couldn’t save that change. Check your phone’s storage and try again.',
+  offline: 'Offline — availability not live',
+  staleData: 'Data may be outdated',
+  outsideCoverage: 'Not yet available here',
+  coverageStatement:
+    'Créneau covers the Batignolles neighbourhood of Paris 17th. More areas will be added over time.',
+  meters: '{{value, number}} m',
+  kilometers: '{{value, number}} km',
+  minutes: '{{value, number}} min',
+  percent: '{{value, number}}%',
+  age: {
+    xSeconds: '{{count}} s ago',
+    xMinutes: '{{count}} min ago',
+    xHours: '{{count}} h ago',
+    xDays_one: '{{count}} day ago',
+    xDays_other: '{{count}} days ago',
+    xMonths_one: '{{count}} month ago',
+    xMonths_other: '{{count}} months ago',
+    xYears_one: '{{count}} year ago',
+    xYears_other: '{{count}} years ago',
+  },
+  tabs: { Map: 'Map', Saved: 'Saved', Preferences: 'Preferences', About: 'About' },
+  renderError: {
+    title: 'Something went wrong',
+    message: 'Your preferences and saved destinations are safe.',
+  },
+  startupError: {
+    title: 'Créneau couldn’t start',
+    message: 'Nothing has been deleted. Check that your phone has free storage, then try again.',
+  },
+};

@@ -1,0 +1,56 @@
+export const map = {
+  search: 'Where are you going?',
+  searchDestination: 'Search a destination',
+  changeDestination: 'Destination: {{label}}. Change',
+  clearDestination: 'Clear destination',
+  live: 'Live · {{age}}',
+  updated: 'Updated {{age}}',
+  feedError: 'Can’t refresh availability — retrying',
+  recenter: 'Recentre the map',
+  legend: {
+    high: '3+',
+    low: '1–2',
+    none: '0',
+    description:
+      'Free spots per street: thick green for 3 or more, amber for 1 or 2, thin grey for none. Hatched streets may be outdated.',
+  },
+  spotPin: 'Spot on {{street}}',
+  destinationPin: 'Destination: {{label}}',
+  noSpotOnSegment: 'No free spot for you on this part of {{street}}.',
+  nearDriver: 'Best spots near you',
+  nearDestination: 'Near your destination',
+  locating: 'Finding your position…',
+  loading: 'Looking for spots',
+  suggestion: 'Suggestion {{rank}}: {{summary}}',
+  chance: '{{percent}} chance of being free',
+  go: 'Go',
+  guidanceNeedsLocation: 'Guidance needs your precise location.',
+  includeStandard: 'Include standard spots',
+  openPreferences: 'Open Preferences',
+  notice: {
+    offline: {
+      title: 'Nothing to show yet',
+      message: 'Free spots will appear as soon as you’re back online.',
+    },
+    feedError: {
+      title: 'Can’t load availability',
+      message: 'Créneau isn’t answering. We’ll keep trying, so there’s nothing to do.',
+    },
+    outsideCoverage: { title: 'Heading to Batignolles?' },
+    locationDenied: {
+      title: 'Créneau can’t see where you are',
+      message: 'Allow location to be guided to a spot, or look around an address.',
+    },
+    locationApproximate: {
+      title: 'Your location is only approximate',
+      message: 'Turn on precise location to be guided to a spot, or look around an address.',
+    },
+    locationServicesOff: {
+      title: 'Location is off on this phone',
+      message: 'Turn it on to be guided to a spot, or look around an address.',
+    },
+    noSuchType: 'There are no spots of the selected types within 800 m.',
+    noneLargeEnough: 'The spots within 800 m are too small for your vehicle.',
+    allTaken: 'Every spot that suits you within 800 m is taken right now.',
+  },
+};

@@ -1,0 +1,42 @@
+export const spots = {
+  type: {
+    standard: 'Standard',
+    delivery: 'Deliveries',
+    disabled: 'Disabled (PMR)',
+    carpool: 'Carpool',
+    evCharging: 'EV charging',
+    shortStop: 'Short stop',
+  },
+  condition: {
+    delivery: 'Deliveries only',
+    disabled: 'PMR card required',
+    carpool: 'Carpooling only',
+    evCharging: 'Only while charging',
+    shortStop: 'Short stays only',
+  },
+  vehicleSize: {
+    cityCar: 'City car',
+    compact: 'Compact',
+    sedan: 'Sedan',
+    suv: 'SUV',
+    van: 'Utility van',
+  },
+  status: { free: 'Free', taken: 'Taken', unknown: 'Unconfirmed' },
+  numberSide: { odd: 'Odd-numbered side', even: 'Even-numbered side' },
+  walkingTime: '{{duration}} walk',
+  indicativeNotice:
+    'Information is indicative and may change. On-site signs, road markings and parking meters always take precedence.',
+  noCandidate: 'No fitting spot nearby — widen filters or try later',
+  lastTypeRequired: 'Keep at least one spot type, or there is nothing to suggest.',
+  detail: {
+    side: 'Side',
+    type: 'Type',
+    maxSize: 'Fits up to',
+    lastUpdate: 'Last update',
+    numbers: { odd: 'Odd numbers', even: 'Even numbers' },
+    arrival: { left: '{{side}}, on your left', right: '{{side}}, on your right' },
+    justTaken: 'This spot has just been taken. Go back to pick another.',
+    permitNote: 'Créneau can’t verify your permit. Park here only with a valid card on display.',
+    guide: 'Guide me',
+  },
+};
