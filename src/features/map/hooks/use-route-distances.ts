@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { TravelMode } from '@/api/types';
+import { useFeedStore } from '@/features/feed/store';
+import { useApi } from '@/hooks/use-dependencies';
+import { useIsOnline } from '@/hooks/use-device-state';
+import type { LatLng } from '@/lib/geometry';
+
+import { planMeasurement } from '../lib/distance-table';
+import type { Measurement } from '../lib/suggestions';
+
+interface DistanceQuery {
+  travelMode: TravelMode;
+  origin: LatLng | null;
+  headingDegrees?: number | null;
+  spotIds: string[];
+  /** Identifies the trip. A new value discards the table and allows a request at once. */
+  tripKey: string | undefined;
+}
+
+/** Measures route distances from `origin`, with at most one request a poll. */
+export function useRouteDistances({
+  travelMode,
+  origin,
+  headingDegrees,
+  spotIds,
+  tripKey,
+}: DistanceQuery): { measurement: Measurement | null; isPending: boolean } {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const isScreenFocused = useIsFocused();
+  const pollTimeMs = useFeedStore((state) => state.feed?.receivedAtMs);
+  const [result, setResult] = useState<{ tripKey: string | undefined; table: Measurement }>();
+
+  const table = result && result.tripKey === tripKey ? result.table : null;
+  const plan = origin && planMeasurement(table, origin, spotIds);
+  const isRequestNeeded = isOnline && plan !== null && plan.missingSpotIds.length > 0;
+
+  useQuery({
+    queryKey: ['distances', travelMode, tripKey, pollTimeMs],
+    queryFn: plan
+      ? async ({ signal }) => {
+          const { baseTable, missingSpotIds } = plan;
+          const distances = await api
+            .fetchDistances(
+              { origin: baseTable.origin, travelMode, spotIds: missingSpotIds, headingDegrees },
+              signal,
+            )
+            .then((newDistances) => ({ ...baseTable.distances, ...newDistances }))
+            // An empty table puts every spot on its straight line until the next poll.
+            .catch(() => ({}));
+          if (!signal.aborted) setResult({ tripKey, table: { ...baseTable, distances } });
+          return null;
+        }
+      : skipToken,
+    enabled: isRequestNeeded && isScreenFocused,
+    staleTime: Infinity,
+  });
+
+  return {
+    measurement: origin && { origin, distances: isOnline && table ? table.distances : {} },
+    isPending: isRequestNeeded && table === null,
+  };
+}

@@ -1,0 +1,63 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/design';
+import { ResumePrompt } from '@/features/guidance/components/resume-prompt';
+import { resolveSpot } from '@/features/spots/lib/resolve-spot';
+import { useLayoutHeight } from '@/hooks/use-layout-height';
+import type { TabParamList } from '@/navigation/types';
+
+import { AvailabilityMap } from '../components/availability-map';
+import { DetailSheet } from '../components/detail-sheet';
+import { MapHeader } from '../components/map-header';
+import { SuggestionSheet } from '../components/suggestion-sheet';
+import { useMapCamera } from '../hooks/use-map-camera';
+import { useMapState } from '../hooks/use-map-state';
+
+export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList, 'Map'>) {
+  const state = useMapState();
+  const insets = useSafeAreaInsets();
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight();
+  const [coveredHeight, setCoveredHeight] = useState(0);
+
+  const selectedSpotId = route.params?.spotId;
+  const selection =
+    state.feed && selectedSpotId !== undefined
+      ? resolveSpot(state.feed, selectedSpotId, state.serverNowMs)
+      : null;
+  const selectSpot = (spotId: string | undefined) => navigation.setParams({ spotId });
+  const { camera, releaseCamera, recenterCamera } = useMapCamera(state, selection?.spot);
+  const sheetProps = { state, headerHeight, onCoveredHeightChange: setCoveredHeight };
+
+  return (
+    <View style={styles.page}>
+      <AvailabilityMap
+        state={state}
+        selection={selection}
+        camera={camera}
+        padding={{ top: headerHeight, bottom: coveredHeight }}
+        onSelectSpot={selectSpot}
+        onCameraGesture={releaseCamera}
+      />
+      <View
+        style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
+        onLayout={handleHeaderLayout}
+      >
+        {!selection && <MapHeader state={state} />}
+      </View>
+      {selection ? (
+        <DetailSheet {...sheetProps} selection={selection} onClose={() => selectSpot(undefined)} />
+      ) : (
+        <SuggestionSheet {...sheetProps} onSelectSpot={selectSpot} onRecenter={recenterCamera} />
+      )}
+      <ResumePrompt />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
