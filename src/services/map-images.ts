@@ -14,7 +14,7 @@ export const PIN_IMAGES: Record<MapPinImage, MapImage> = {
   destination: { ...PIN_LAYOUT, source: require('@assets/map/pin-destination.png') },
 };
 
-/** `arrow` points north at a rotation of 0 and is drawn flat on the map. */
+/** `arrow` points up at a rotation of 0. */
 export const DRIVER_IMAGES: Record<'dot' | 'arrow', MapImage> = {
   dot: { ...DRIVER_LAYOUT, source: require('@assets/map/driver-dot.png') },
   arrow: { ...DRIVER_LAYOUT, source: require('@assets/map/driver-arrow.png') },
