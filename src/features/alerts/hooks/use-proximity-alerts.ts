@@ -1,0 +1,3 @@
+export function useProximityAlerts(): void {
+  return undefined;
+}
