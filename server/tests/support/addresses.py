@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from itertools import chain
 
 import shapely
 
@@ -28,9 +29,8 @@ def build_street(street_name: str, numbers: Iterable[int], **overrides) -> list[
 
 def build_geocoder(*address_lists: Iterable[AddressRecord], coverage=COVERAGE) -> Geocoder:
     addresses_by_street = defaultdict(list)
-    for addresses in address_lists:
-        for address in addresses:
-            addresses_by_street[address.street_name, address.city].append(address)
+    for address in chain(*address_lists):
+        addresses_by_street[address.street_name, address.city].append(address)
     return Geocoder(addresses_by_street.values(), coverage)
 
 

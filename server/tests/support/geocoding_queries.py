@@ -5,9 +5,10 @@ It shares no text handling with the geocoder, so that a mistake there cannot can
 
 import random
 import re
+import statistics
 import string
 import unicodedata
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from typing import NamedTuple
 
 from creneau.address_records import AddressRecord
@@ -30,18 +31,19 @@ _LEADING_ARTICLES = re.compile(r"^((de|des|du|la|le|les) |[dl]')*")
 
 class Query(NamedTuple):
     text: str
-    expected_address: AddressRecord
+    expected_label: str
 
 
 class QueryClass(NamedTuple):
     name: str
     build_text: Callable[[AddressRecord, random.Random], str]
-    max_rank: int
+    min_accuracy: float
+    max_rank: int = 1
     """An answer is right if the expected address is among its first `max_rank` results."""
 
 
-def _format_number(address: AddressRecord) -> str:
-    return f"{address.number} {address.suffix}".strip()
+def format_label(address: AddressRecord) -> str:
+    return f"{address.house_number.label} {address.street_name}"
 
 
 def _remove_accents(text: str) -> str:
@@ -55,7 +57,7 @@ def _get_bare_name(address: AddressRecord) -> str:
 
 def _build_clean_text(address: AddressRecord, generator: random.Random) -> str:
     locality = generator.choice(("", f", {address.postcode} {address.city}", f" {address.city}"))
-    return f"{_format_number(address)} {address.street_name}{locality}"
+    return f"{address.house_number.label} {address.street_name}{locality}"
 
 
 def _build_informal_text(address: AddressRecord, generator: random.Random) -> str:
@@ -68,22 +70,22 @@ def _build_informal_text(address: AddressRecord, generator: random.Random) -> st
         )
     )
     change_case = generator.choice((str.lower, str.upper))
-    return change_case(f"{_format_number(address)} {street}")
+    return change_case(f"{address.house_number.label} {street}")
 
 
 def _build_abbreviated_text(address: AddressRecord, generator: random.Random) -> str:
     street_type, _, name = address.street_name.partition(" ")
     street = f"{ABBREVIATIONS.get(street_type, street_type)} {name.replace('Saint', 'St')}"
-    number = generator.choice((_format_number(address), f"{address.number}{address.suffix[:1]}"))
+    number = generator.choice((address.house_number.label, f"{address.number}{address.suffix[:1]}"))
     return _remove_accents(f"{number} {street}").lower()
 
 
 def _build_number_last_text(address: AddressRecord, _generator: random.Random) -> str:
-    return f"{address.street_name} {_format_number(address)}".lower()
+    return f"{address.street_name} {address.house_number.label}".lower()
 
 
 def _build_untyped_text(address: AddressRecord, _generator: random.Random) -> str:
-    return _remove_accents(f"{_format_number(address)} {_get_bare_name(address)}").lower()
+    return _remove_accents(f"{address.house_number.label} {_get_bare_name(address)}").lower()
 
 
 def _build_typo_text(address: AddressRecord, generator: random.Random) -> str:
@@ -99,7 +101,7 @@ def _build_typo_text(address: AddressRecord, generator: random.Random) -> str:
         head + tail[:1] + letter + tail[1:],
     )
     mistyped_street = generator.choice([edit for edit in edits if edit != street])
-    return f"{_format_number(address)} {mistyped_street}"
+    return f"{address.house_number.label} {mistyped_street}"
 
 
 def _build_prefix_text(address: AddressRecord, generator: random.Random) -> str:
@@ -107,27 +109,39 @@ def _build_prefix_text(address: AddressRecord, generator: random.Random) -> str:
     street = address.street_name
     min_length = len(street) - len(_get_bare_name(address)) + MIN_PREFIX_LETTER_COUNT
     length = generator.randint(min_length, max(min_length, len(street) - 1))
-    return _remove_accents(f"{_format_number(address)} {street[:length]}").lower()
+    return _remove_accents(f"{address.house_number.label} {street[:length]}").lower()
 
 
-TYPO_CLASS = QueryClass("One typo", _build_typo_text, max_rank=1)
+TYPO_CLASS = QueryClass("One typo", _build_typo_text, min_accuracy=0.98)
 QUERY_CLASSES = (
-    QueryClass("Clean", _build_clean_text, max_rank=1),
-    QueryClass("Any case, accents and punctuation", _build_informal_text, max_rank=1),
-    QueryClass("Abbreviated", _build_abbreviated_text, max_rank=1),
-    QueryClass("Number last", _build_number_last_text, max_rank=1),
-    QueryClass("No street type", _build_untyped_text, max_rank=1),
+    QueryClass("Clean", _build_clean_text, min_accuracy=1),
+    QueryClass("Any case, accents and punctuation", _build_informal_text, min_accuracy=1),
+    QueryClass("Abbreviated", _build_abbreviated_text, min_accuracy=1),
+    QueryClass("Number last", _build_number_last_text, min_accuracy=1),
+    QueryClass("No street type", _build_untyped_text, min_accuracy=0.97),
     TYPO_CLASS,
-    QueryClass("Prefix (first five)", _build_prefix_text, max_rank=5),
+    QueryClass("Prefix (first five)", _build_prefix_text, min_accuracy=0.97, max_rank=5),
 )
 
 
 def build_queries(
-    query_class: QueryClass, covered_addresses: Sequence[AddressRecord], *, count: int, seed: int
+    query_class: QueryClass, covered_addresses: Sequence[AddressRecord], seed: int
 ) -> list[Query]:
+    """Build one query for each address that a driver would type, in random order."""
     generator = random.Random(f"{seed} {query_class.name}")
-    typed_addresses = [address for address in covered_addresses if address.suffix in TYPED_SUFFIXES]
-    return [
-        Query(query_class.build_text(address, generator), address)
-        for address in generator.sample(typed_addresses, count)
+    queries = [
+        Query(query_class.build_text(address, generator), format_label(address))
+        for address in covered_addresses
+        if address.suffix in TYPED_SUFFIXES
     ]
+    generator.shuffle(queries)
+    return queries
+
+
+def get_accuracy(
+    query_class: QueryClass, queries: Sequence[Query], labels_by_query: Iterable[Sequence[str]]
+) -> float:
+    return statistics.fmean(
+        query.expected_label in labels[: query_class.max_rank]
+        for query, labels in zip(queries, labels_by_query, strict=True)
+    )
