@@ -44,21 +44,25 @@ async def measure_spot_distances(
 def _derive_distance(
     location: SpotLocation, reference_distances: Mapping[Waypoint, float]
 ) -> float | None:
-    """Return None if the origin may lie between the spot and a reference: no offset applies."""
+    """Return None if the origin may be on the spot's stretch of street, where no offset applies.
+
+    On that stretch, the references are in total no farther from the origin than from the spot.
+    """
     shortest_distance = math.inf
+    excess_meters = 0.0
     for waypoint, offset_meters in location.references:
         reference_distance = reference_distances[waypoint]
-        if reference_distance < abs(offset_meters) + LENGTH_TOLERANCE_METERS:
-            return None
         shortest_distance = min(shortest_distance, reference_distance + offset_meters)
-    return shortest_distance
+        excess_meters += reference_distance - abs(offset_meters)
+    return shortest_distance if excess_meters > 2 * LENGTH_TOLERANCE_METERS else None
 
 
 async def _measure_in_batches(
     graph: Graph, origin: Waypoint, destinations: Iterable[Waypoint]
 ) -> dict[Waypoint, float]:
     distances: dict[Waypoint, float] = {}
-    for batch in batched(dict.fromkeys(destinations), BATCH_SIZE):
+    # Sorted by latitude, a batch covers a strip of the map, and OSRM's search skips the rest.
+    for batch in batched(sorted(set(destinations)), BATCH_SIZE):
         await yield_to_requests()
         distances.update(zip(batch, graph.measure_distances(origin, batch), strict=True))
     await yield_to_requests()

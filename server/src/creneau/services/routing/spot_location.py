@@ -19,8 +19,11 @@ from creneau.services.routing.graph import Graph, Waypoint
 DRIVING_RADIUS_METERS = 10
 # A street closed to pedestrians is reached from the nearest footway.
 WALKING_RADIUS_METERS = 50
-# The largest error that a derived distance may have.
+# How much a street's length may differ between the feed and the graph. With the shift below and
+# rounding, it keeps a derived distance within 3 m of the measured one.
 LENGTH_TOLERANCE_METERS = 2.0
+# At most 0.5 m along the diagonal.
+_JUNCTION_SHIFT_DEGREES = 3e-6
 
 
 class Reference(NamedTuple):
@@ -67,6 +70,8 @@ def locate_for_walking(
     end = Waypoint(segment.geometry[-1], WALKING_RADIUS_METERS)
     if not _is_unbranched(graph, start, end, center_line.length_meters):
         return _locate_individually(bays)
+
+    start, end = _shift_off_junction(start), _shift_off_junction(end)
     return {
         bay.spot_id: SpotLocation(
             bay.waypoint,
@@ -77,6 +82,14 @@ def locate_for_walking(
         )
         for bay in bays
     }
+
+
+def _shift_off_junction(waypoint: Waypoint) -> Waypoint:
+    """Exactly on a junction, OSRM searches for each street that meets there: 25% more time."""
+    lat, lng = waypoint.position
+    return waypoint._replace(
+        position=(lat + _JUNCTION_SHIFT_DEGREES, lng + _JUNCTION_SHIFT_DEGREES)
+    )
 
 
 def _list_bays(
