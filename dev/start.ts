@@ -7,13 +7,13 @@ import { readPreviewArea } from './feed-server/preview-area';
 import { readSnapshot } from './feed-server/snapshot';
 import { startApiServer, waitForIngest } from './stack/api-server';
 import { hashFiles, runIfChanged } from './stack/build-cache';
-import { runProcess } from './stack/child-process';
 import { ensureDatabase } from './stack/database';
 import { prepareDataset } from './stack/dataset';
 import { startPhoneBundler, startPreviewBundler } from './stack/expo';
 import { LOOPBACK_HOST } from './stack/http-server';
-import { findServerExecutable, readFreePort } from './stack/prerequisites';
+import { checkServerInstalled, readFreePort } from './stack/prerequisites';
 import { ResourceStack } from './stack/resource-stack';
+import { runServerCommand } from './stack/server-command';
 
 const DEFAULT_DATABASE_URL = 'postgresql://localhost/creneau_dev';
 /** A phone reaches the API over the local network. */
@@ -21,7 +21,7 @@ const ALL_INTERFACES_HOST = '0.0.0.0';
 
 /** Starts every process, and resolves when Expo exits. */
 async function runStack(resources: ResourceStack, isPhone: boolean): Promise<void> {
-  const serverExecutable = findServerExecutable();
+  checkServerInstalled();
   const feedPort = await readFreePort('FEED_PORT', 8100);
   const apiPort = await readFreePort('API_PORT', 8000);
   const expoPort = await readFreePort('EXPO_PORT', 8081);
@@ -30,9 +30,9 @@ async function runStack(resources: ResourceStack, isPhone: boolean): Promise<voi
 
   const dataset = await prepareDataset(process.env.DATA_DIRECTORY, { isAttached: true });
   const commandOptions = { env: { DATABASE_URL: databaseUrl }, isAttached: true };
-  await runProcess(serverExecutable, ['migrate'], commandOptions);
+  await runServerCommand(['migrate'], commandOptions);
   await runIfChanged(`addresses-${databaseOid}`, await hashFiles([dataset.addressesFile]), () =>
-    runProcess(serverExecutable, ['import-addresses', dataset.addressesFile], commandOptions),
+    runServerCommand(['import-addresses', dataset.addressesFile], commandOptions),
   );
 
   const snapshot = await readSnapshot(dataset.feedFile);

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { startProcess, type ChildProcess } from './child-process';
+import type { ChildProcess } from './child-process';
 import { LOOPBACK_HOST } from './http-server';
-import { findServerExecutable } from './prerequisites';
+import { startServerCommand } from './server-command';
 
 /** Covers start-up and several of the server's 5 s fetch intervals on a loaded machine. */
 const INGEST_TIMEOUT_MS = 60_000;
@@ -24,7 +24,7 @@ export type ApiServer = ChildProcess & { url: string };
 
 export function startApiServer(options: ApiServerOptions): ApiServer {
   const args = ['serve', '--host', options.host, '--port', String(options.port)];
-  const child = startProcess(findServerExecutable(), args, {
+  const child = startServerCommand(args, {
     isAttached: options.isAttached,
     env: {
       DATABASE_URL: options.databaseUrl,

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { hashFiles, runIfChanged } from './build-cache';
-import { runProcess, type ProcessOptions } from './child-process';
+import type { ProcessOptions } from './child-process';
 import { CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths';
-import { findServerExecutable } from './prerequisites';
+import { runServerCommand } from './server-command';
 import { writeSample, type DataFiles } from '../sample/write-sample';
 
 export type Dataset = DataFiles & { graphDirectory: string };
@@ -33,7 +33,7 @@ export async function prepareDataset(
   const digest = await hashFiles([files.streetsFile, path.join(SERVER_DIRECTORY, 'poetry.lock')]);
   const graphDirectory = path.join(CACHE_DIRECTORY, 'graphs', digest);
   await runIfChanged(`streets-${digest}`, digest, () =>
-    runProcess(findServerExecutable(), ['import-streets', files.streetsFile], {
+    runServerCommand(['import-streets', files.streetsFile], {
       env: { GRAPH_DIRECTORY: graphDirectory },
       isAttached,
     }),

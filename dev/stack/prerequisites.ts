@@ -5,15 +5,14 @@ import which from 'which';
 
 import { SERVER_DIRECTORY } from './paths';
 
-/** Returns the server's command, in the environment that server/poetry.toml keeps in the project. */
-export function findServerExecutable(): string {
-  const executable = path.join(SERVER_DIRECTORY, '.venv/bin/creneau');
-  if (existsSync(executable)) return executable;
-  throw new Error(
-    which.sync('poetry', { nothrow: true })
-      ? 'The server’s packages are not installed: run "poetry -C server install".'
-      : 'Poetry 2 is not installed: install it, then run "poetry -C server install".',
-  );
+export function checkServerInstalled(): void {
+  if (!which.sync('poetry', { nothrow: true })) {
+    throw new Error('Poetry 2 is not installed: install it, then run "poetry -C server install".');
+  }
+  // server/poetry.toml keeps the environment in the project.
+  if (!existsSync(path.join(SERVER_DIRECTORY, '.venv'))) {
+    throw new Error('The server\'s packages are not installed: run "poetry -C server install".');
+  }
 }
 
 export function findChromiumExecutable(): string {

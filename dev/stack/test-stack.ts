@@ -1,12 +1,11 @@
 import getPort from 'get-port';
 
 import { startApiServer, waitForIngest, type ApiServer } from './api-server';
-import { runProcess } from './child-process';
 import { createTemporaryDatabase } from './database';
 import { prepareDataset } from './dataset';
 import { LOOPBACK_HOST } from './http-server';
-import { findServerExecutable } from './prerequisites';
 import { ResourceStack } from './resource-stack';
+import { runServerCommand } from './server-command';
 import { createFeedClient, type FeedClient } from '../feed-server/feed-client';
 import { startFeedServer } from '../feed-server/feed-server';
 import { readPreviewArea } from '../feed-server/preview-area';
@@ -38,8 +37,8 @@ export async function startTestStack(options: TestStackOptions = {}): Promise<Te
     resources.defer(database.drop);
 
     const env = { DATABASE_URL: database.url };
-    await runProcess(findServerExecutable(), ['migrate'], { env });
-    await runProcess(findServerExecutable(), ['import-addresses', dataset.addressesFile], { env });
+    await runServerCommand(['migrate'], { env });
+    await runServerCommand(['import-addresses', dataset.addressesFile], { env });
 
     const snapshot = await readSnapshot(dataset.feedFile);
     const previewArea = await readPreviewArea(dataset.streetsFile, snapshot);
