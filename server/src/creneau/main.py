@@ -1,5 +1,7 @@
 """Assembles the application: routes, middleware, and the resources that live as long as it does."""
 
+import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -25,6 +27,9 @@ from creneau.services.routing.service import RoutingService
 FEED_REFRESH_INTERVAL_SECONDS = 0.2
 # How soon a worker starts to load a new address import. This check is one small query too.
 ADDRESS_REFRESH_INTERVAL_SECONDS = 2
+# While an ingest runs in a thread, a request waits this long each time it needs the GIL back.
+# Python's default is 5 ms.
+_THREAD_SWITCH_INTERVAL_SECONDS = 0.001
 
 
 @asynccontextmanager
@@ -93,4 +98,7 @@ def create_worker_app() -> FastAPI:
     """The factory that uvicorn calls in each worker process."""
     settings = load_settings(ServerSettings)
     configure_logging(settings.log_level)
+    sys.setswitchinterval(_THREAD_SWITCH_INTERVAL_SECONDS)
+    # Imported modules are permanent. Traversing them would add 80 ms to every full collection.
+    gc.freeze()
     return create_app(settings)

@@ -38,7 +38,7 @@ class ZoneRecord(Record, frozen=True):
 
 
 class SegmentRecord(Record, frozen=True):
-    zone_id: RecordId
+    zone_id: str
     street_name: Name
     geometry: Annotated[tuple[LatLng, ...], Meta(min_length=2)]
     probability: Probability
@@ -48,7 +48,7 @@ class SegmentRecord(Record, frozen=True):
 
 
 class SpotRecord(Record, frozen=True):
-    segment_id: RecordId
+    segment_id: str
     lat: Latitude
     lng: Longitude
     side: NumberSide

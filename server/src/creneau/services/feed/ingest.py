@@ -9,7 +9,7 @@ from operator import attrgetter
 from msgspec.structs import replace
 
 from creneau.enums import RelativeSide, SpotStatus
-from creneau.records import EMPTY_SNAPSHOT, Record, Snapshot, SpotRecord
+from creneau.records import Record, Snapshot, SpotRecord
 from creneau.services.feed.decoding import decode_snapshot
 from creneau.services.feed.geometry import find_even_number_side
 from creneau.services.feed.reconciliation import reconcile_snapshot
@@ -32,23 +32,18 @@ def plan_ingest(body: bytes | bytearray, previous: Snapshot, now: datetime) -> I
     """Raise UpstreamError if `body` as a whole is unusable."""
     decoded = decode_snapshot(body, now)
     snapshot = reconcile_snapshot(decoded, previous)
+    last_sides = {segment.id: segment.even_number_side for segment in previous.segments.values()}
+    changes = _diff_snapshots(_add_derived_fields(snapshot, last_sides), previous)
     is_inventory_changed = not (
-        _is_same_inventory(snapshot.zones, previous.zones, _get_zone_inventory)
-        and _is_same_inventory(snapshot.segments, previous.segments, _get_segment_inventory)
-        and _is_same_inventory(snapshot.spots, previous.spots, _get_spot_inventory)
+        _is_same_inventory(snapshot.zones, changes.zones, previous.zones, _get_zone_inventory)
+        and _is_same_inventory(
+            snapshot.segments, changes.segments, previous.segments, _get_segment_inventory
+        )
+        and _is_same_inventory(snapshot.spots, changes.spots, previous.spots, _get_spot_inventory)
     )
     if is_inventory_changed:
-        baseline, sides = EMPTY_SNAPSHOT, _find_even_number_sides(snapshot)
-    else:
-        baseline = previous
-        sides = {segment.id: segment.even_number_side for segment in previous.segments.values()}
+        changes = _add_derived_fields(snapshot, _find_even_number_sides(snapshot))
 
-    snapshot = _add_derived_fields(snapshot, sides)
-    changes = Snapshot(
-        _select_changed(snapshot.zones, baseline.zones),
-        _select_changed(snapshot.segments, baseline.segments),
-        _select_changed(snapshot.spots, baseline.spots),
-    )
     skip_counts = {
         f"{kind}.{reason}": count
         for kind, batch in vars(decoded).items()
@@ -59,13 +54,23 @@ def plan_ingest(body: bytes | bytearray, previous: Snapshot, now: datetime) -> I
 
 def _is_same_inventory[RecordT: Record](
     records: Mapping[str, RecordT],
+    changed_records: Mapping[str, RecordT],
     last_records: Mapping[str, RecordT],
     get_inventory: Callable[[RecordT], object],
 ) -> bool:
+    # With equal counts, a removal implies an addition, which is among the changed records.
     return len(records) == len(last_records) and all(
         record_id in last_records
         and get_inventory(record) == get_inventory(last_records[record_id])
-        for record_id, record in records.items()
+        for record_id, record in changed_records.items()
+    )
+
+
+def _diff_snapshots(snapshot: Snapshot, previous: Snapshot) -> Snapshot:
+    return Snapshot(
+        _select_changed(snapshot.zones, previous.zones),
+        _select_changed(snapshot.segments, previous.segments),
+        _select_changed(snapshot.spots, previous.spots),
     )
 
 
@@ -98,7 +103,9 @@ def _add_derived_fields(snapshot: Snapshot, sides: Mapping[str, RelativeSide]) -
     }
     segments = {
         segment.id: replace(
-            segment, free_count=segment_counts[segment.id], even_number_side=sides[segment.id]
+            segment,
+            free_count=segment_counts[segment.id],
+            even_number_side=sides.get(segment.id, segment.even_number_side),
         )
         for segment in snapshot.segments.values()
     }
