@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { SpotStatus } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { SPACING } from '@/constants/design';
+import { IndicativeNotice } from '@/features/spots/components/indicative-notice';
+import { useFormat } from '@/hooks/use-format';
+import { joinStyles } from '@/lib/join-styles';
+
+import { getTargetSide, NOW_METERS, type Directions } from '../lib/directions';
+import { formatArrivalTitle } from '../lib/sentences';
+import type { GuidanceSession } from '../lib/session';
+import { Panel } from './panel';
+import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
+import { StreetDrawing } from './street-drawing';
+import { TargetBadges } from './target-badges';
+
+/** On a narrower screen, display type would leave no room for the drawing or the map. */
+const MIN_REGULAR_WIDTH = 375;
+
+interface ArrivalCardProps {
+  session: GuidanceSession;
+  directions: Directions;
+  status: SpotStatus;
+}
+
+export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { spot } = session.target;
+  const side = getTargetSide(session);
+
+  return (
+    <Panel
+      actions={
+        <>
+          <ParkedButton variant="primary" isFullWidth />
+          <CancelButton />
+          <AlternativeButton variant="secondary" />
+        </>
+      }
+    >
+      {/* The drawing is on the spot's side of the screen: one more cue for a single glance. */}
+      <View style={joinStyles(styles, 'header', { reversed: side === 'left' })}>
+        <View style={styles.texts}>
+          <AppText variant={isCompact || !side ? 'title' : 'display'} role="heading">
+            {formatArrivalTitle(t, spot, side)}
+          </AppText>
+          {'remainingMeters' in directions && (
+            <AppText variant="bodyStrong" color="accentText" isTabular>
+              {directions.remainingMeters < NOW_METERS
+                ? t('guidance.arrival.alongside')
+                : t('guidance.arrival.remaining', {
+                    distance: formatDistance(directions.remainingMeters),
+                  })}
+            </AppText>
+          )}
+        </View>
+        <StreetDrawing
+          side={side}
+          numberSide={spot.side}
+          status={status}
+          width={isCompact ? 76 : 112}
+        />
+      </View>
+      <TargetBadges type={spot.type} status={status} />
+      <IndicativeNotice />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  reversed: { flexDirection: 'row-reverse' },
+  texts: { flex: 1, gap: SPACING.xxs },
+});

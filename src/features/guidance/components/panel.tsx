@@ -1,0 +1,68 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { FadeIn } from '@/components/fade-in';
+import { getFloatingStyle } from '@/components/surfaces';
+import { RADIUS, SPACING, type Palette } from '@/constants/design';
+import { useStyles } from '@/hooks/use-theme';
+
+interface PanelProps {
+  /** `PanelButton`s. They stay in reach while the content scrolls. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The sheet at the bottom of Guidance. */
+export function Panel({ actions, children }: PanelProps) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <ScrollView focusable alwaysBounceVertical={false} style={styles.scrollView}>
+        <FadeIn style={styles.content}>{children}</FadeIn>
+      </ScrollView>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+interface PanelButtonProps extends Omit<ComponentProps<typeof Button>, 'size' | 'style'> {
+  /** Takes a row of its own. Other buttons share a row for as long as their labels fit. */
+  isFullWidth?: boolean;
+}
+
+export function PanelButton({ isFullWidth = false, ...buttonProps }: PanelButtonProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <Button
+      size="driving"
+      style={isFullWidth ? styles.fullWidth : styles.shared}
+      {...buttonProps}
+    />
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    panel: {
+      ...getFloatingStyle(colors),
+      flexShrink: 1,
+      borderBottomWidth: 0,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+    },
+    scrollView: { flexGrow: 0 },
+    content: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.xxs },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.md,
+      paddingTop: SPACING.sm,
+    },
+    shared: { flexGrow: 1, maxWidth: '100%' },
+    fullWidth: { width: '100%' },
+  });

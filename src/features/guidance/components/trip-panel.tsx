@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SpotStatus } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { Skeleton } from '@/components/skeleton';
+import { SPACING, TYPOGRAPHY } from '@/constants/design';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+
+import type { Directions, RouteDirections } from '../lib/directions';
+import type { GuidanceSession } from '../lib/session';
+import { canPark } from '../lib/session-reducer';
+import { MuteButton } from './mute-button';
+import { Panel } from './panel';
+import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
+import { TargetBadges } from './target-badges';
+
+/** The arrival time is shown to the minute. */
+const CLOCK_INTERVAL_MS = 5_000;
+
+function RouteEstimate({ remainingMeters, remainingSeconds }: RouteDirections) {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormat();
+  const arrivalTime = new Date(useNow(CLOCK_INTERVAL_MS) + remainingSeconds * 1000);
+
+  return (
+    <View accessible style={styles.estimate}>
+      <AppText variant="title" isTabular>
+        {formatDuration(remainingSeconds)}
+      </AppText>
+      <AppText color="textSecondary" isTabular>
+        {t('guidance.estimate', { distance: formatDistance(remainingMeters), arrivalTime })}
+      </AppText>
+    </View>
+  );
+}
+
+function Estimate({ directions }: { directions: Directions }) {
+  const { formatDistance } = useFormat();
+  if (directions.type === 'route') return <RouteEstimate {...directions} />;
+  if (directions.type === 'straightLine') {
+    return (
+      <AppText variant="title" isTabular>
+        {formatDistance(directions.remainingMeters)}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.placeholder}>
+      <Skeleton width={168} height={20} />
+    </View>
+  );
+}
+
+interface TripPanelProps {
+  session: GuidanceSession;
+  directions: Directions;
+  status: SpotStatus;
+}
+
+export function TripPanel({ session, directions, status }: TripPanelProps) {
+  const { spot, segment } = session.target;
+  return (
+    <Panel
+      actions={
+        <>
+          {canPark(session) && <ParkedButton variant="secondary" isFullWidth />}
+          <CancelButton />
+          <AlternativeButton variant="primary" />
+        </>
+      }
+    >
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Estimate directions={directions} />
+          <AppText variant="bodyStrong" role="heading" numberOfLines={2}>
+            {segment.streetName}
+          </AppText>
+        </View>
+        <MuteButton />
+      </View>
+      <TargetBadges type={spot.type} status={status} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  texts: { flex: 1, gap: 2 },
+  estimate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  placeholder: { height: TYPOGRAPHY.title.lineHeight, justifyContent: 'center' },
+});

@@ -1,0 +1,45 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useFeedStore } from '@/features/feed/store';
+import { useDatabase } from '@/hooks/use-dependencies';
+
+import { createSession, findTarget } from '../lib/session';
+import { deleteSession, loadResumableSession } from '../repository';
+import { useOpenSession } from './use-start-guidance';
+
+const QUERY_KEY = ['resumableSession'];
+
+interface ResumableSession {
+  streetName: string;
+  resume: () => void;
+  discard: () => void;
+}
+
+/** Returns the session that was unfinished at launch, until the driver resumes or discards it. */
+export function useResumableSession(): ResumableSession | null {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const openSession = useOpenSession();
+  const feed = useFeedStore((state) => state.feed);
+  const { data: storedSession } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => loadResumableSession(database, Date.now()),
+    staleTime: Infinity,
+  });
+
+  const target = storedSession && findTarget(feed, storedSession.targetSpotId);
+  if (!storedSession || !target) return null;
+
+  return {
+    streetName: target.segment.streetName,
+    resume: () => {
+      queryClient.setQueryData(QUERY_KEY, null);
+      openSession(createSession(storedSession, target));
+    },
+    discard: () => {
+      queryClient.setQueryData(QUERY_KEY, null);
+      // A row that survives a failed delete is offered once more, then expires.
+      deleteSession(database).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { PositionFix } from '@/services/types';
+
+import type { MeasuredRoute, RouteMatch } from './route-progress';
+
+/** A less accurate fix cannot tell a street from the next one. */
+const MAX_ACCURATE_FIX_METERS = 30;
+
+/** Over four times the GPS error in a street lined with buildings, which is about 8 m. */
+const OFF_ROUTE_METERS = 35;
+
+/** A smaller distance is enough when the car also points away from the route. */
+const DIVERGING_METERS = 15;
+
+/** Three times the error of a GPS heading. */
+const DIVERGING_DEGREES = 30;
+
+/** A driver pulls past the spot and reverses in, so the route's end tolerates more. */
+export const PASSED_TARGET_METERS = 40;
+
+/** Beyond any jitter of an accurate fix: even a stopped car this far away has left the route. */
+const OFF_ROUTE_WITHOUT_HEADING_METERS = 80;
+
+/** `inconclusive` is evidence for neither: a weak fix, or a stopped car's jitter. */
+export type RouteAdherence = 'onRoute' | 'offRoute' | 'inconclusive';
+
+export function isAccurateFix(fix: PositionFix): boolean {
+  return (fix.accuracyMeters ?? 0) <= MAX_ACCURATE_FIX_METERS;
+}
+
+export function isAlignedWithRoute({ headingErrorDegrees }: RouteMatch): boolean {
+  return headingErrorDegrees !== null && headingErrorDegrees <= DIVERGING_DEGREES;
+}
+
+function getToleranceMeters(route: MeasuredRoute, match: RouteMatch): number {
+  if (match.offsetMeters >= route.lengthMeters) return PASSED_TARGET_METERS;
+  const isDiverging = match.headingErrorDegrees !== null && !isAlignedWithRoute(match);
+  return isDiverging ? DIVERGING_METERS : OFF_ROUTE_METERS;
+}
+
+/** Classifies one fix. Whether a run of them warrants a new route is the session's decision. */
+export function getRouteAdherence(
+  route: MeasuredRoute,
+  match: RouteMatch,
+  fix: PositionFix,
+): RouteAdherence {
+  if (match.distanceMeters <= getToleranceMeters(route, match)) return 'onRoute';
+
+  const isJitter =
+    match.headingErrorDegrees === null && match.distanceMeters <= OFF_ROUTE_WITHOUT_HEADING_METERS;
+  return isJitter || !isAccurateFix(fix) ? 'inconclusive' : 'offRoute';
+}
