@@ -6,6 +6,7 @@ import { Icon } from '@/components/icon';
 import { FONT_FAMILY, SPACING, TOUCH_TARGET } from '@/constants/design';
 import { AboutPage } from '@/features/about/pages/about-page';
 import { useProximityAlerts } from '@/features/alerts/hooks/use-proximity-alerts';
+import { useTrackAppOpened } from '@/features/analytics/hooks/use-track-app-opened';
 import { SavedPage } from '@/features/destinations/pages/saved-page';
 import { useLocationTracking } from '@/features/location/hooks/use-location-tracking';
 import { MapPage } from '@/features/map/pages/map-page';
@@ -30,6 +31,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   useLocationTracking();
   useProximityAlerts();
+  useTrackAppOpened();
 
   return (
     <Tab.Navigator

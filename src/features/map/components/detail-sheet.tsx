@@ -8,9 +8,9 @@ import { SpotDetail } from '@/features/spots/components/spot-detail';
 import type { ResolvedSpot } from '@/features/spots/lib/resolve-spot';
 import { useBackHandler } from '@/hooks/use-back-handler';
 
-import type { MapState } from '../hooks/use-map-state';
 import { LocationBanner } from './location-banner';
 import { MapSheet, type SheetLayoutProps } from './map-sheet';
+import type { MapState } from '../hooks/use-map-state';
 
 interface DetailSheetProps extends SheetLayoutProps {
   state: MapState;

@@ -4,8 +4,8 @@ import { useServerNow } from '@/features/feed/hooks/use-server-now';
 import { getLastConfirmationMs, isStale } from '@/features/feed/lib/freshness';
 import { useFormat } from '@/hooks/use-format';
 
-import type { MapState } from '../hooks/use-map-state';
 import { StatusPill } from './status-pill';
+import type { MapState } from '../hooks/use-map-state';
 
 const AGE_REFRESH_INTERVAL_MS = 1_000;
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/design';
 
-import type { MapState } from '../hooks/use-map-state';
 import { FeedStatus } from './feed-status';
 import { SearchPill } from './search-pill';
 import { SpotTypeChips } from './spot-type-chips';
 import { StatusPill } from './status-pill';
+import type { MapState } from '../hooks/use-map-state';
 
 export function MapHeader({ state }: { state: MapState }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { getFloatingStyle } from '@/components/surfaces';
 import { RADIUS, SPACING, type Palette } from '@/constants/design';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
-import { AVAILABILITY_LEVELS, AVAILABILITY_STYLES } from '../lib/segment-lines';
 import { OverlayText } from './overlay-text';
+import { AVAILABILITY_LEVELS, AVAILABILITY_STYLES } from '../lib/segment-lines';
 
 export function MapLegend() {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
-import type { Suggestion } from '../lib/suggestions';
 import { ProbabilityRing } from './probability-ring';
+import type { Suggestion } from '../lib/suggestions';
 
 const RANK_DIAMETER = 26;
 

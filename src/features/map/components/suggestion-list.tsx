@@ -7,8 +7,8 @@ import { FadeIn } from '@/components/fade-in';
 import { SPACING } from '@/constants/design';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
 
-import { SUGGESTION_COUNT, type Suggestion } from '../lib/suggestions';
 import { SuggestionCard, SuggestionCardSkeleton } from './suggestion-card';
+import { SUGGESTION_COUNT, type Suggestion } from '../lib/suggestions';
 
 interface SuggestionListProps {
   /** Null shows placeholders. */

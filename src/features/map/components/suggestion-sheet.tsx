@@ -7,13 +7,13 @@ import { SPACING } from '@/constants/design';
 import { useStartGuidance } from '@/features/guidance/hooks/use-start-guidance';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
 
-import type { MapState } from '../hooks/use-map-state';
-import { getSheetNotice } from '../lib/sheet-notice';
 import { LocationBanner } from './location-banner';
 import { MapLegend } from './map-legend';
 import { MapSheet, type SheetLayoutProps } from './map-sheet';
 import { NoticePanel } from './notice-panel';
 import { SuggestionList } from './suggestion-list';
+import type { MapState } from '../hooks/use-map-state';
+import { getSheetNotice } from '../lib/sheet-notice';
 
 interface SuggestionSheetProps extends SheetLayoutProps {
   state: MapState;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Spot } from '@/api/types';
 import { useStableValue } from '@/hooks/use-stable-value';
 
-import { getMapCamera } from '../lib/camera';
 import type { MapState } from './use-map-state';
+import { getMapCamera } from '../lib/camera';
 
 /** Frames the current subject, until the driver moves the map, and again for a new subject. */
 export function useMapCamera(state: MapState, selectedSpot: Spot | undefined) {

@@ -5,8 +5,8 @@ import { usePreferences } from '@/features/preferences/hooks/use-preferences';
 import { findCandidates, findUntakenSpots } from '@/features/spots/lib/candidates';
 import type { PositionFix } from '@/services/types';
 
-import { suggestSpots, type Suggestion } from '../lib/suggestions';
 import { useRouteDistances } from './use-route-distances';
+import { suggestSpots, type Suggestion } from '../lib/suggestions';
 
 interface SuggestionInputs {
   feed: Feed | null;

@@ -5,8 +5,8 @@ import { RowGroup } from '@/components/section';
 import { SPOT_TYPE_ICONS } from '@/features/spots/components/spot-badges';
 import { SPOT_TYPES } from '@/features/spots/lib/eligibility';
 
-import { usePreferences, useToggleSpotType } from '../hooks/use-preferences';
 import { SelectionIndicator } from './selection-indicator';
+import { usePreferences, useToggleSpotType } from '../hooks/use-preferences';
 
 export function SpotTypePicker() {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { SPACING, type Palette } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
-import { DEFAULT_PREFERENCES, STRATEGIES, type Strategy } from '../lib/preferences';
 import { SelectionIndicator } from './selection-indicator';
+import { DEFAULT_PREFERENCES, STRATEGIES, type Strategy } from '../lib/preferences';
 
 const STRATEGY_ICONS: Record<Strategy, IconName> = {
   closest: 'navigate-outline',

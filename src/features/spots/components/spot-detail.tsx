@@ -9,10 +9,10 @@ import { SPACING, type Palette } from '@/constants/design';
 import { useFormat } from '@/hooks/use-format';
 import { useStyles } from '@/hooks/use-theme';
 
-import { useArrivalSide } from '../hooks/use-arrival-side';
-import type { ResolvedSpot } from '../lib/resolve-spot';
 import { IndicativeNotice } from './indicative-notice';
 import { SpotConditionBadge, SpotStatusBadge } from './spot-badges';
+import { useArrivalSide } from '../hooks/use-arrival-side';
+import type { ResolvedSpot } from '../lib/resolve-spot';
 
 interface SpotDetailProps {
   resolvedSpot: ResolvedSpot;
