@@ -62,7 +62,7 @@ async function runStack(resources: ResourceStack, isPhone: boolean): Promise<voi
 
   const expo = resources.add(
     isPhone
-      ? startPhoneBundler(expoPort, apiPort)
+      ? startPhoneBundler(expoPort, api.url)
       : await startPreviewBundler(expoPort, { apiUrl: api.url, feedServerUrl: feedServer.url }),
   );
   const exitCode = await Promise.race([expo.exitCode, api.exitCode]);

@@ -31,10 +31,10 @@ export async function startPreviewBundler(
   });
 }
 
-export function startPhoneBundler(port: number, apiPort: number): ChildProcess {
+export function startPhoneBundler(port: number, apiUrl: string): ChildProcess {
   return startProcess(EXPO_CLI, ['start', '--port', String(port)], {
     cwd: PHONE_DIRECTORY,
-    env: { EXPO_PUBLIC_API_PORT: String(apiPort) },
+    env: { API_URL: apiUrl },
     isAttached: true,
   });
 }

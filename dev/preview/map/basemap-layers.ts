@@ -114,7 +114,8 @@ export function buildLabelLayers({ map, success }: Palette): LayerSpecification[
       id: 'road-labels',
       type: 'symbol',
       source: 'basemap',
-      filter: IS_ROAD,
+      // Zoomed out, the names of minor streets would hide the availability lines.
+      filter: ['all', IS_ROAD, ['>=', ['zoom'], matchRoadClass(12, 13, 14, 16)]],
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 300,

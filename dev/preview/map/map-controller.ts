@@ -1,6 +1,5 @@
 import type { FeatureCollection } from 'geojson';
 import {
-  LngLatBounds,
   Map as MapLibreMap,
   setWorkerUrl,
   type GeoJSONSource,
@@ -11,13 +10,16 @@ import {
 
 import type { Palette } from '@/constants/design';
 import type { LatLng } from '@/lib/geometry';
+import { toNativeCamera } from '@/services/google-map/camera';
 import type { MapViewProps } from '@/services/types';
 
 import { buildGroundLayers, buildLabelLayers } from './basemap-layers';
 import { createDriverMarker, createPinMarker } from './markers';
 import {
   buildOverlayData,
-  buildOverlayLayers,
+  buildRouteLayers,
+  buildSegmentLayers,
+  buildCoverageLayers,
   OVERLAY_SOURCE_NAMES,
   SEGMENT_LAYER_IDS,
 } from './overlay-layers';
@@ -25,11 +27,6 @@ import {
 /** MapLibre's tiles are 512 pixels wide, so its zoom is one less than Google's. */
 const ZOOM_OFFSET = -1;
 const INITIAL_ZOOM = 15 + ZOOM_OFFSET;
-const MAX_BOUNDS_ZOOM = 18 + ZOOM_OFFSET;
-/** Room for a pin at the edge of the bounds. */
-const BOUNDS_MARGIN_PX = 48;
-/** Overlays can cover the whole map at a large text size; bounds then fit this height. */
-const MIN_BOUNDS_HEIGHT_PX = 40;
 const CAMERA_DURATION_MS = 600;
 const PRESS_TOLERANCE_PX = 12;
 
@@ -63,14 +60,18 @@ export class MapController {
       zoom: INITIAL_ZOOM,
       attributionControl: false,
       fadeDuration: 0,
+      // As on the phone, only the app rotates or tilts the map.
+      dragRotate: false,
+      touchPitch: false,
     });
+    this.map.touchZoomRotate.disableRotation();
     this.map.once('style.load', () => {
       this.isLoaded = true;
       this.drawContent();
     });
     this.map.on('resize', () => this.moveCamera(0));
     this.map.on('click', (event) => this.pressSegmentAt(event));
-    for (const eventName of ['dragstart', 'zoomstart', 'rotatestart', 'pitchstart'] as const) {
+    for (const eventName of ['dragstart', 'zoomstart'] as const) {
       this.map.on(eventName, (event) => event.originalEvent && this.props.onCameraGesture?.());
     }
     this.moveCamera(0);
@@ -116,9 +117,13 @@ export class MapController {
         basemap: { type: 'geojson', data: this.setup.basemap },
         ...Object.fromEntries(overlaySources),
       },
-      layers: [buildGroundLayers, buildOverlayLayers, buildLabelLayers].flatMap((buildLayers) =>
-        buildLayers(this.palette),
-      ),
+      layers: [
+        buildGroundLayers,
+        buildSegmentLayers,
+        buildLabelLayers,
+        buildCoverageLayers,
+        buildRouteLayers,
+      ].flatMap((buildLayers) => buildLayers(this.palette)),
     };
   }
 
@@ -160,44 +165,21 @@ export class MapController {
       .addTo(this.map);
   }
 
-  private moveCamera(duration: number): void {
+  private moveCamera(durationMs: number): void {
     const { camera, padding } = this.props;
-    const { clientWidth, clientHeight } = this.map.getContainer();
-    if (!camera || clientHeight === 0) return;
+    const { clientWidth: width, clientHeight: height } = this.map.getContainer();
+    const target =
+      camera && toNativeCamera(camera, { width, height: height - padding.top - padding.bottom });
+    if (!target) return;
 
-    // An offset, unlike padding, moves the centre without shifting the vanishing point for good.
-    const offset: [number, number] = [0, (padding.top - padding.bottom) / 2];
-    if (camera.type === 'center') {
-      const { center, zoom, headingDegrees, pitchDegrees } = camera;
-      this.map.easeTo({
-        center,
-        zoom: zoom + ZOOM_OFFSET,
-        bearing: headingDegrees,
-        pitch: pitchDegrees,
-        offset,
-        duration,
-      });
-      return;
-    }
-
-    const bounds = camera.positions.reduce(
-      (result, position) => result.extend(position),
-      new LngLatBounds(),
-    );
-    const freeHeight = clientHeight - padding.top - padding.bottom - 2 * BOUNDS_MARGIN_PX;
-    const verticalMargin = (clientHeight - Math.max(freeHeight, MIN_BOUNDS_HEIGHT_PX)) / 2;
-    const horizontalMargin = Math.min(BOUNDS_MARGIN_PX, clientWidth / 4);
-    const fit = this.map.cameraForBounds(bounds, {
-      padding: {
-        top: verticalMargin,
-        bottom: verticalMargin,
-        left: horizontalMargin,
-        right: horizontalMargin,
-      },
-      maxZoom: MAX_BOUNDS_ZOOM,
-      bearing: 0,
+    this.map.easeTo({
+      center: [target.center.longitude, target.center.latitude],
+      zoom: target.zoom! + ZOOM_OFFSET,
+      bearing: target.heading,
+      pitch: target.pitch,
+      padding,
+      duration: durationMs,
     });
-    this.map.easeTo({ ...fit, pitch: 0, offset, duration });
   }
 
   private pressSegmentAt({ point: { x, y } }: MapMouseEvent): void {

@@ -52,7 +52,7 @@ export function buildOverlayData(name: OverlaySourceName, props: MapViewProps): 
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-export function buildOverlayLayers({ map, accent }: Palette): LayerSpecification[] {
+export function buildCoverageLayers({ map }: Palette): LayerSpecification[] {
   return [
     {
       id: 'outside-coverage',
@@ -67,7 +67,11 @@ export function buildOverlayLayers({ map, accent }: Palette): LayerSpecification
       layout: ROUND_LINE,
       paint: { 'line-color': map.coverageOutline, 'line-width': MAP_LINE_WIDTH.coverageOutline },
     },
-    { id: 'accuracy', type: 'fill', source: 'driver', paint: { 'fill-color': map.accuracyCircle } },
+  ];
+}
+
+export function buildSegmentLayers(): LayerSpecification[] {
+  return [
     {
       id: 'solid-segments',
       type: 'line',
@@ -87,6 +91,12 @@ export function buildOverlayLayers({ map, accent }: Palette): LayerSpecification
         'line-dasharray': [1.2, 1],
       },
     },
+  ];
+}
+
+export function buildRouteLayers({ map, accent }: Palette): LayerSpecification[] {
+  return [
+    { id: 'accuracy', type: 'fill', source: 'driver', paint: { 'fill-color': map.accuracyCircle } },
     {
       id: 'route-casing',
       type: 'line',

@@ -1,15 +1,15 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useTheme } from '@/hooks/use-theme';
 import type { MapViewProps } from '@/services/types';
 
 import { MapController, type MapSetup } from './map-controller';
 import { mountedMaps } from './map-registry';
-import { useDevicePalette } from '../device/use-device-palette';
 
 /** The stand-in for the Google map: MapLibre, drawing the dataset's own streets. */
 export function PreviewMapView({ basemap, initialCenter, ...props }: MapViewProps & MapSetup) {
-  const palette = useDevicePalette();
+  const palette = useTheme().colors;
   const containerRef = useRef<HTMLDivElement>(null);
   const controllerRef = useRef<MapController>(null);
 

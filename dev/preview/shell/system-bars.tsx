@@ -1,10 +1,10 @@
-import { useDevicePalette } from '../device/use-device-palette';
+import { useTheme } from '@/hooks/use-theme';
 
 const SIGNAL_BAR_HEIGHTS = [4.5, 7, 9.5, 12];
 
 /** Draws what a phone puts over the app, so that a screenshot shows any content under it. */
 export function SystemBars() {
-  const palette = useDevicePalette();
+  const palette = useTheme().colors;
 
   return (
     <div className="system-bars" style={{ color: palette.textPrimary }} aria-hidden>
