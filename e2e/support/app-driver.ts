@@ -18,6 +18,20 @@ const FAST_FIX_INTERVAL_MS = 50;
 /** Metro can take this long to build its first bundle. */
 const LOAD_TIMEOUT_MS = 120_000;
 
+/**
+ * Chromium drops a media query's change event if `matches` is read before the next frame, as any
+ * render does. Reading it from a separate query keeps the event, so the app sees each theme change.
+ */
+function preserveMediaQueryEvents(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', {
+      get() {
+        return matchMedia(query).matches;
+      },
+    });
+}
+
 /** Operates the simulated phone on which the app runs. The screens are operated through `page`. */
 export class AppDriver {
   private launchSettings: Partial<DeviceSettings> = {};
@@ -29,6 +43,7 @@ export class AppDriver {
 
   static async attach(page: Page, stack: PreviewStack): Promise<AppDriver> {
     const driver = new AppDriver(page, stack);
+    await page.addInitScript(preserveMediaQueryEvents);
     await page.exposeFunction('getPreviewOptions', (): PreviewOptions => ({
       apiUrl: stack.api.url,
       feedServerUrl: stack.feedServerUrl,

@@ -118,7 +118,8 @@ export function buildLabelLayers({ map, success }: Palette): LayerSpecification[
       filter: ['all', IS_ROAD, ['>=', ['zoom'], matchRoadClass(12, 13, 14, 16)]],
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 300,
+        'symbol-spacing': 200,
+        'text-pitch-alignment': 'viewport',
         // A lower key wins a collision.
         'symbol-sort-key': matchRoadClass(0, 1, 2, 3),
         'text-field': ['get', 'name'],
