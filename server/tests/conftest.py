@@ -97,3 +97,8 @@ def ingest_snapshot(client: TestClient, upstream: FakeUpstream) -> Callable[[Jso
         run_fetch(client)
 
     return ingest
+
+
+@pytest.fixture
+def anyio_backend() -> str:
+    return "asyncio"

@@ -1,5 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import re
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -9,6 +10,8 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
 Seconds = Annotated[float, Field(gt=0, le=3600)]
+# As a browser sends it: with a scheme, and without a path or a trailing slash.
+Origin = Annotated[str, Field(pattern=r"^(\*|https?://[^/]+)$")]
 
 
 class ConfigurationError(Exception):
@@ -48,7 +51,7 @@ class ServerSettings(DatabaseSettings, GraphSettings):
     # About 290,000 spots, twice the on-street capacity of Paris.
     max_snapshot_bytes: PositiveInt = 64 * 1024 * 1024
 
-    cors_origins: Annotated[tuple[str, ...], NoDecode] = ()
+    cors_origins: Annotated[tuple[Origin, ...], NoDecode] = ()
     # Holds a /distances request with the maximum number of ids, each of the maximum length.
     max_body_bytes: PositiveInt = 256 * 1024
     # Holds the longest /geocode query when every character is percent-encoded.
@@ -56,6 +59,13 @@ class ServerSettings(DatabaseSettings, GraphSettings):
     # Per client address and worker: about 2,000 drivers behind one carrier's NAT address.
     max_requests_per_minute: PositiveInt = 12_000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    @field_validator("feed_token")
+    @classmethod
+    def validate_feed_token(cls, token: SecretStr | None) -> SecretStr | None:
+        if token and not re.fullmatch(r"[!-~]+", token.get_secret_value()):
+            raise ValueError("expected printable ASCII without whitespace")
+        return token
 
     @field_validator("cors_origins", mode="before")
     @classmethod

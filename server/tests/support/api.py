@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 
 from creneau.config import ServerSettings
 from creneau.main import create_app
+from tests.support.builders import Json
 
 
 @contextmanager
@@ -24,3 +25,10 @@ def run_fetch(client: TestClient) -> None:
 def run_refresh(client: TestClient) -> None:
     """Load another worker's ingests now."""
     client.portal.call(client.app.state.feed_store.refresh)
+
+
+def get_feed_content(client: TestClient) -> Json:
+    """Return the full feed without serverTime, so that two responses can be compared."""
+    feed = client.get("/feed").raise_for_status().json()
+    del feed["serverTime"]
+    return feed

@@ -9,6 +9,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 
 from creneau.database import begin_transaction, upgrade_schema
 from creneau.models import Base
+from tests.support.process import wait_until
 
 ADMIN_URL = make_url(os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres"))
 
@@ -38,6 +39,37 @@ def create_migrated_database() -> Iterator[str]:
 
 
 def clear_database(database_url: str) -> None:
+    # The session of the previous test's leader ends shortly after that test, not with it.
+    wait_until(lambda: count_advisory_locks(database_url) == 0)
     with begin_transaction(database_url) as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
+
+
+@contextmanager
+def refuse_connections(database_url: str) -> Iterator[None]:
+    """End every session of one test database and refuse new ones, as during an outage."""
+    name = make_url(database_url).database
+    execute_admin_statement(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    try:
+        execute_admin_statement(
+            "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity "
+            f"WHERE datname = '{name}'"
+        )
+        yield
+    finally:
+        execute_admin_statement(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+def count_advisory_locks(database_url: str) -> int:
+    return count_locks(database_url, "locktype = 'advisory'")
+
+
+def count_locks(database_url: str, condition: str) -> int:
+    with begin_transaction(database_url) as connection:
+        return connection.scalar(
+            text(
+                "SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = database "
+                f"WHERE datname = current_database() AND {condition}"
+            )
+        )

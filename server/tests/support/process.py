@@ -1,5 +1,6 @@
 """Real server processes on loopback, for the tests and benchmarks that need one."""
 
+import json
 import os
 import signal
 import socket
@@ -11,6 +12,7 @@ from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
 import httpx
 
@@ -47,6 +49,11 @@ class ServerProcess:
 
     def read_log(self) -> str:
         return self.log_path.read_text()
+
+    def list_log_events(self, event_name: str) -> list[dict[str, Any]]:
+        # The text after the last newline may be a line that is still being written.
+        events = map(json.loads, self.read_log().split("\n")[:-1])
+        return [event for event in events if event["event"] == event_name]
 
     def is_serving(self) -> bool:
         if self.process.poll() is not None:

@@ -34,6 +34,9 @@ class Bounds(NamedTuple):
     def contains(self, lat: float, lng: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lng <= self.east
 
+    def contains_all(self, points: Iterable[LatLng]) -> bool:
+        return all(self.contains(lat, lng) for lat, lng in points)
+
 
 def get_lateral_offset_meters(geometry: Sequence[LatLng], lat: float, lng: float) -> float:
     """Return the point's distance from the nearest edge's line: positive right, negative left."""

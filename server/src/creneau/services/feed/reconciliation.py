@@ -14,7 +14,7 @@ from creneau.services.feed.geometry import Bounds
 from creneau.services.feed.upstream import UpstreamError
 
 # Generous, because they only have to catch swapped or zeroed coordinates. The first is how far a
-# zone may move and a segment may start from its zone; the second, a spot from its segment.
+# zone may move and a segment may lie from its zone; the second, a spot from its segment.
 _ZONE_MARGIN_METERS = 2000
 _SEGMENT_MARGIN_METERS = 1000
 
@@ -45,7 +45,7 @@ def _reconcile_zones(batch: RecordBatch[ZoneRecord], previous: Snapshot) -> dict
         last = previous.zones.get(zone.id)
         if last is None:
             return None
-        if not Bounds.from_points(last.polygon, _ZONE_MARGIN_METERS).contains(*zone.polygon[0]):
+        if not Bounds.from_points(last.polygon, _ZONE_MARGIN_METERS).contains_all(zone.polygon):
             return SkipReason.MISPLACED
         return SkipReason.OUTDATED if zone.updated_at < last.updated_at else None
 
@@ -62,7 +62,7 @@ def _reconcile_segments(
     def find_fault(segment: SegmentRecord) -> SkipReason | None:
         if segment.zone_id not in zones:
             return SkipReason.ORPHAN
-        if not bounds[segment.zone_id].contains(*segment.geometry[0]):
+        if not bounds[segment.zone_id].contains_all(segment.geometry):
             return SkipReason.MISPLACED
         last = previous.segments.get(segment.id)
         return SkipReason.OUTDATED if last and segment.updated_at < last.updated_at else None
