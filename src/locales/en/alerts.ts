@@ -1,1 +1,5 @@
-export const alerts = {};
+export const alerts = {
+  title: 'A spot is free nearby',
+  body: '{{street}}, {{distance}} away.',
+  bodyWithCondition: '{{street}}, {{distance}} away. {{condition}}.',
+};
