@@ -22,7 +22,7 @@ test('map: live', { tag: '@real-data' }, async ({ page, app, saveScreenshots }) 
   await saveScreenshots('map-live');
 
   await getFirstSuggestion(page).click();
-  await expect(page.getByText(/on your (left|right)/)).toBeVisible();
+  await expect(page.getByText(/On your (left|right)/)).toBeVisible();
   await saveScreenshots('spot-free');
 });
 

@@ -17,6 +17,9 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   destructive: 'danger',
 };
 
+/** Buttons are often pinned side by side, where a larger label would break its words. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   icon?: IconName;
@@ -48,7 +51,12 @@ export function Button({
       {...pressableProps}
     >
       {icon && <Icon name={icon} color={labelColor} />}
-      <AppText variant="bodyStrong" color={labelColor} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={labelColor}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressableScale>

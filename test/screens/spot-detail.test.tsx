@@ -15,7 +15,8 @@ describe('spot detail', () => {
 
     expect(screen.getByRole('heading', { name: 'Rue Nollet' })).toBeOnTheScreen();
     for (const text of [
-      'Even numbers, on your right',
+      'Even-numbered side',
+      'On your right',
       'Standard',
       'Utility van',
       /s ago$/,

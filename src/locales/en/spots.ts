@@ -34,7 +34,7 @@ export const spots = {
     maxSize: 'Fits up to',
     lastUpdate: 'Last update',
     numbers: { odd: 'Odd numbers', even: 'Even numbers' },
-    arrival: { left: '{{side}}, on your left', right: '{{side}}, on your right' },
+    arrival: { left: 'On your left', right: 'On your right' },
     justTaken: 'This spot has just been taken. Go back to pick another.',
     permitNote: 'Créneau can’t verify your permit. Park here only with a valid card on display.',
     guide: 'Guide me',

@@ -11,6 +11,7 @@ import { getFloatingStyle } from '@/components/surfaces';
 import { RADIUS, SPACING, type Palette } from '@/constants/design';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { useStyles } from '@/hooks/use-theme';
+import { joinStyles } from '@/lib/join-styles';
 
 import { getSnapHeights, SHEET_HANDLE_HEIGHT } from '../lib/sheet-layout';
 
@@ -52,6 +53,7 @@ export function MapSheet({
     statusBarHeight,
   });
   const sheetHeight = snapHeights[isCollapsed ? 0 : RESTING_INDEX] ?? 0;
+  const isContentCut = SHEET_HANDLE_HEIGHT + contentHeight > sheetHeight;
 
   useEffect(
     () => onCoveredHeightChange(sheetHeight + footerHeight),
@@ -86,7 +88,10 @@ export function MapSheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-      <View style={styles.footer} onLayout={handleFooterLayout}>
+      <View
+        style={joinStyles(styles, 'footer', { dividedFooter: isContentCut })}
+        onLayout={handleFooterLayout}
+      >
         {footer}
       </View>
     </View>
@@ -126,7 +131,7 @@ const createStyles = (colors: Palette) =>
       borderRadius: RADIUS.pill,
       backgroundColor: colors.borderStrong,
     },
-    content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+    content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.xxs },
     footer: {
       flexDirection: 'row',
       gap: SPACING.xs,
@@ -134,5 +139,8 @@ const createStyles = (colors: Palette) =>
       paddingTop: SPACING.xs,
       paddingBottom: SPACING.sm,
       backgroundColor: colors.surface,
+      borderTopWidth: 1,
+      borderTopColor: colors.surface,
     },
+    dividedFooter: { borderTopColor: colors.border },
   });

@@ -74,9 +74,7 @@ export function SuggestionCard({ suggestion, rank, onPress }: SuggestionCardProp
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {streetName}
-        </AppText>
+        <AppText variant="bodyStrong">{streetName}</AppText>
         <View style={styles.facts}>
           <Icon name={SPOT_TYPE_ICONS[suggestion.spot.type]} size={15} color="textSecondary" />
           <AppText variant="caption" color="textSecondary" style={styles.texts}>

@@ -12,7 +12,7 @@ import type { MapCamera } from '@/services/types';
 /** Coverage ends on street centre lines; a car on a boundary street still counts as inside. */
 const COVERAGE_MARGIN_METERS = 50;
 /** From the anchor to a corner of the smallest frame, which still shows the streets around it. */
-const MIN_FRAME_RADIUS_METERS = 180;
+const MIN_FRAME_RADIUS_METERS = 120;
 const SPOT_ZOOM = 17.5;
 
 export function isOutsideCoverage(position: LatLng, coverage: Coverage): boolean {

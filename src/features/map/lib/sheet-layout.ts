@@ -3,9 +3,9 @@ export const SHEET_HANDLE_HEIGHT = 24;
 /** The handle and the title. All heights are in points. */
 const COLLAPSED_HEIGHT = 64;
 /** The title and the first card. */
-const MIN_RESTING_HEIGHT = 148;
-/** The map that stays visible above the sheet at rest. */
-const MIN_MAP_HEIGHT = 150;
+const MIN_RESTING_HEIGHT = 140;
+/** The share of the container in which the map stays visible while the sheet rests. */
+const MIN_MAP_SHARE = 0.26;
 
 interface SheetDimensions {
   contentHeight: number;
@@ -28,7 +28,7 @@ export function getSnapHeights({
   );
   const restingHeight = Math.max(
     MIN_RESTING_HEIGHT,
-    containerHeight - headerHeight - MIN_MAP_HEIGHT,
+    Math.round(containerHeight * (1 - MIN_MAP_SHARE)) - headerHeight,
   );
   return restingHeight < expandedHeight
     ? [COLLAPSED_HEIGHT, restingHeight, expandedHeight]

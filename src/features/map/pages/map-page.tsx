@@ -12,6 +12,7 @@ import type { TabParamList } from '@/navigation/types';
 import { AvailabilityMap } from '../components/availability-map';
 import { DetailSheet } from '../components/detail-sheet';
 import { MapHeader } from '../components/map-header';
+import { StatusBarScrim } from '../components/status-bar-scrim';
 import { SuggestionSheet } from '../components/suggestion-sheet';
 import { useMapCamera } from '../hooks/use-map-camera';
 import { useMapState } from '../hooks/use-map-state';
@@ -41,6 +42,7 @@ export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList
         onSelectSpot={selectSpot}
         onCameraGesture={releaseCamera}
       />
+      <StatusBarScrim />
       <View
         style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
         onLayout={handleHeaderLayout}

@@ -34,13 +34,17 @@ export function SpotDetail({
   const styles = useStyles(createStyles);
   const arrivalSide = useArrivalSide(resolvedSpot, canRoute);
 
-  const side = t(`spots.detail.numbers.${spot.side}`);
-  const facts = {
-    side: arrivalSide ? t(`spots.detail.arrival.${arrivalSide}`, { side }) : side,
-    type: t(`spots.type.${spot.type}`),
-    maxSize: t(`spots.vehicleSize.${spot.maxVehicleSize}`),
-    lastUpdate: formatAge(serverNowMs - confirmedAtMs),
-  };
+  const facts = [
+    arrivalSide
+      ? {
+          label: t(`spots.numberSide.${spot.side}`),
+          value: t(`spots.detail.arrival.${arrivalSide}`),
+        }
+      : { label: t('spots.detail.side'), value: t(`spots.detail.numbers.${spot.side}`) },
+    { label: t('spots.detail.type'), value: t(`spots.type.${spot.type}`) },
+    { label: t('spots.detail.maxSize'), value: t(`spots.vehicleSize.${spot.maxVehicleSize}`) },
+    { label: t('spots.detail.lastUpdate'), value: formatAge(serverNowMs - confirmedAtMs) },
+  ];
 
   return (
     <>
@@ -60,12 +64,12 @@ export function SpotDetail({
       )}
       {guidanceBanner}
       <View style={styles.grid}>
-        {(['side', 'type', 'maxSize', 'lastUpdate'] as const).map((name) => (
-          <View key={name} accessible style={styles.fact}>
+        {facts.map(({ label, value }) => (
+          <View key={label} accessible style={styles.fact}>
             <AppText variant="caption" color="textSecondary">
-              {t(`spots.detail.${name}`)}
+              {label}
             </AppText>
-            <AppText variant="bodyStrong">{facts[name]}</AppText>
+            <AppText variant="bodyStrong">{value}</AppText>
           </View>
         ))}
       </View>
