@@ -23,6 +23,8 @@ test('vehicle and strategy', async ({ page, app, saveScreenshots }) => {
   }
   await pressContinue(page);
   await saveScreenshots('onboarding-strategy');
+  await page.getByRole('radio', { name: 'Maximize my chances' }).click();
+  await saveScreenshots('onboarding-strategy-max-chances');
 });
 
 test('location granted', async ({ page, app, saveScreenshots }) => {

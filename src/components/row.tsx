@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { SPACING, TOUCH_TARGET, type Palette } from '@/constants/design';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
@@ -22,10 +23,11 @@ export interface RowProps {
 /** A row of a `RowGroup`. */
 export function Row({ icon, tone, title, description, trailing }: RowProps) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {icon && (
-        <View style={styles.icon}>
+      {icon && !isLargeText && (
+        <View style={!trailing && styles.topAlignedIcon}>
           <IconTile icon={icon} tone={tone} />
         </View>
       )}
@@ -76,7 +78,7 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,
     },
-    icon: { alignSelf: 'flex-start', paddingVertical: 3 },
+    topAlignedIcon: { alignSelf: 'flex-start', paddingVertical: 3 },
     texts: { flex: 1, gap: 2 },
     pressable: { backgroundColor: colors.surface },
     pressed: { backgroundColor: colors.border },

@@ -27,11 +27,11 @@ export const onboarding = {
   },
   vehicle: {
     title: 'What do you drive?',
-    message: 'We only suggest spots that your vehicle fits in.',
+    message: 'We only suggest spots that fit.',
   },
   strategy: {
     title: 'How do you like to park?',
-    message: 'This decides which spot comes first. You can change it at any time.',
+    message: 'You can change this at any time.',
   },
   location: {
     title: 'Find spots around you',

@@ -20,11 +20,11 @@ export const preferences = {
   strategy: {
     title: 'Parking strategy',
     recommended: 'Recommended',
-    closest: { name: 'Closest', description: 'The most direct spot, less certain to be free.' },
-    balanced: { name: 'Balanced', description: 'A short trip with good odds of a free spot.' },
+    closest: { name: 'Closest', description: 'Most direct, but less certain' },
+    balanced: { name: 'Balanced', description: 'A short trip with good odds' },
     maxChances: {
       name: 'Maximize my chances',
-      description: 'Where a spot is most likely, even a little farther.',
+      description: 'Best odds, possibly farther',
     },
   },
   drivingTitle: 'While driving',

@@ -12,12 +12,12 @@ export const onboarding: typeof english = {
   stepProgress: 'Étape {{stepNumber}} sur {{stepCount}}',
   intro: {
     liveMap: {
-      title: 'Les places libres, en direct',
+      title: 'Les places en direct',
       message:
         'En vert, les rues avec au moins trois places libres. En orange, une ou deux. La carte s’actualise en continu.',
     },
     guidance: {
-      title: 'Un guidage jusqu’à la place',
+      title: 'Jusqu’à votre place',
       message:
         'Créneau vous mène à une place précise et vous dit de quel côté. Déjà prise ? Un geste suffit pour en changer.',
     },
@@ -32,11 +32,11 @@ export const onboarding: typeof english = {
     message: 'Nous ne vous proposons que des places à la taille de votre véhicule.',
   },
   strategy: {
-    title: 'Quelle est votre priorité ?',
-    message: 'Elle décide de l’ordre des suggestions. Vous pourrez en changer à tout moment.',
+    title: 'Votre priorité ?',
+    message: 'Vous pourrez en changer plus tard.',
   },
   location: {
-    title: 'Les places autour de vous',
+    title: 'Les places alentour',
     message: 'Autorisez la localisation pour vous situer sur la carte et profiter du guidage.',
     privacy: 'Votre position n’est jamais conservée, partagée ni vendue.',
     skip: 'Continuer sans localisation',

@@ -23,14 +23,14 @@ export const preferences: typeof english = {
   strategy: {
     title: 'Stratégie de recherche',
     recommended: 'Recommandé',
-    closest: { name: 'Au plus près', description: 'La place la plus proche, mais moins sûre.' },
+    closest: { name: 'Au plus près', description: 'Plus direct, mais moins sûr' },
     balanced: {
       name: 'Équilibré',
-      description: 'Un trajet court et de bonnes chances de vous garer.',
+      description: 'Trajet court, bonnes chances',
     },
     maxChances: {
       name: 'Maximiser mes chances',
-      description: 'La place la plus sûre, quitte à aller un peu plus loin.',
+      description: 'Plus sûr, parfois plus loin',
     },
   },
   drivingTitle: 'Au volant',

@@ -43,6 +43,7 @@ export function IntroStep({ onDone }: { onDone: () => void }) {
       <ScrollView
         ref={pagerRef}
         testID="intro-pager"
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
@@ -52,7 +53,7 @@ export function IntroStep({ onDone }: { onDone: () => void }) {
         }
       >
         {CARDS.map(({ key, Illustration }, index) => (
-          <View key={key} aria-hidden={index !== cardIndex} style={{ width }}>
+          <View key={key} aria-hidden={index !== cardIndex} style={{ width, height: '100%' }}>
             <ScrollView contentContainerStyle={styles.card}>
               <Illustration />
               <StepHeading
@@ -90,7 +91,7 @@ export function IntroStep({ onDone }: { onDone: () => void }) {
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
-    card: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.md },
+    card: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.md },
     footer: { gap: SPACING.md, padding: SPACING.md },
     dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
     dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.borderStrong },

@@ -55,9 +55,6 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
         onPress: shouldPrompt ? promptForAccess : onDone,
       }}
     >
-      {!shouldPrompt && access !== 'undetermined' && (
-        <AccessBanner access={access} onEnable={enableLocation} />
-      )}
       <RowGroup>
         <Row
           icon="shield-checkmark-outline"
@@ -65,6 +62,9 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
           description={t('onboarding.location.privacy')}
         />
       </RowGroup>
+      {!shouldPrompt && access !== 'undetermined' && (
+        <AccessBanner access={access} onEnable={enableLocation} />
+      )}
     </QuestionStep>
   );
 }

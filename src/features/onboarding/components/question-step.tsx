@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components/button';
 import { FadeIn } from '@/components/fade-in';
@@ -7,9 +8,14 @@ import { SPACING } from '@/constants/design';
 
 import { StepHeading, type StepHeadingProps } from './step-heading';
 
+/** In points at normal text size. On a shorter screen an illustration would hide the answers. */
+const MIN_ILLUSTRATED_HEIGHT = 720;
+
 interface QuestionStepProps extends StepHeadingProps {
   /** Takes the height that the rest leaves free. */
-  illustration?: ReactNode;
+  illustration: ReactNode;
+  /** Keeps the illustration on a short screen too. */
+  isIllustrationRequired?: boolean;
   action: { label: string; disabled?: boolean; onPress: () => void };
   children: ReactNode;
 }
@@ -19,20 +25,38 @@ export function QuestionStep({
   title,
   message,
   illustration,
+  isIllustrationRequired = false,
   action,
   children,
 }: QuestionStepProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const answerHeightRef = useRef(Infinity);
+
   // The steps share one route, so the navigator announces no screen change.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
+  /** A refused permission adds an explanation below the answer, possibly out of view. */
+  function revealAddedContent(answerHeight: number) {
+    if (answerHeight > answerHeightRef.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+    }
+    answerHeightRef.current = answerHeight;
+  }
+
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        {illustration}
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {(isIllustrationRequired || height / fontScale >= MIN_ILLUSTRATED_HEIGHT) && illustration}
         <FadeIn>
           <StepHeading title={title} message={message} />
         </FadeIn>
-        <FadeIn index={1} style={styles.answer}>
+        <FadeIn
+          index={1}
+          style={styles.answer}
+          onLayout={({ nativeEvent }) => revealAddedContent(nativeEvent.layout.height)}
+        >
           {children}
         </FadeIn>
       </ScrollView>
@@ -44,7 +68,12 @@ export function QuestionStep({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.md, paddingTop: SPACING.xs },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
   answer: { gap: SPACING.xs },
   footer: { padding: SPACING.md, paddingTop: SPACING.xs },
 });

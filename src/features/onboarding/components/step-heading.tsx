@@ -20,5 +20,5 @@ export function StepHeading({ title, message }: StepHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.xs, paddingHorizontal: SPACING.xxs },
+  heading: { gap: SPACING.xs, padding: SPACING.xxs },
 });

@@ -12,6 +12,8 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useStyles } from '@/hooks/use-theme';
 
 import { AlertsStep } from '../components/alerts-step';
+import { StrategyIllustration } from '../components/illustrations/strategy-illustration';
+import { VehicleIllustration } from '../components/illustrations/vehicle-illustration';
 import { IntroStep } from '../components/intro-step';
 import { LocationStep } from '../components/location-step';
 import { ProgressHeader } from '../components/progress-header';
@@ -47,6 +49,8 @@ export function OnboardingPage() {
 
       {step === 'vehicle' && (
         <QuestionStep
+          illustration={<VehicleIllustration size={vehicleSize} />}
+          isIllustrationRequired
           title={t('onboarding.vehicle.title')}
           message={t('onboarding.vehicle.message')}
           action={{
@@ -65,6 +69,7 @@ export function OnboardingPage() {
 
       {step === 'strategy' && (
         <QuestionStep
+          illustration={<StrategyIllustration strategy={strategy} />}
           title={t('onboarding.strategy.title')}
           message={t('onboarding.strategy.message')}
           action={{ label: t('onboarding.continue'), onPress: showNextStep }}

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/icon-tile';
 import { PressableScale } from '@/components/pressable-scale';
 import { getCardStyle } from '@/components/surfaces';
 import { SPACING, type Palette } from '@/constants/design';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
@@ -16,7 +17,7 @@ import { DEFAULT_PREFERENCES, STRATEGIES, type Strategy } from '../lib/preferenc
 
 const STRATEGY_ICONS: Record<Strategy, IconName> = {
   closest: 'navigate-outline',
-  balanced: 'git-compare-outline',
+  balanced: 'swap-horizontal-outline',
   maxChances: 'trending-up-outline',
 };
 
@@ -29,6 +30,7 @@ interface StrategyCardProps {
 function StrategyCard({ strategy, isSelected, onPress }: StrategyCardProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const name = t(`preferences.strategy.${strategy}.name`);
   const description = t(`preferences.strategy.${strategy}.description`);
   const recommendation =
@@ -43,7 +45,9 @@ function StrategyCard({ strategy, isSelected, onPress }: StrategyCardProps) {
       onPress={onPress}
       style={joinStyles(styles, 'card', { selected: isSelected })}
     >
-      <IconTile icon={STRATEGY_ICONS[strategy]} tone={isSelected ? 'accent' : 'neutral'} />
+      {!isLargeText && (
+        <IconTile icon={STRATEGY_ICONS[strategy]} tone={isSelected ? 'accent' : 'neutral'} />
+      )}
       <View style={styles.texts}>
         <View style={styles.heading}>
           <AppText variant="bodyStrong" style={styles.name}>
@@ -90,7 +94,8 @@ const createStyles = (colors: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
-      padding: SPACING.md,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.sm,
     },
     selected: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
     texts: { flex: 1, gap: SPACING.xxs },

@@ -1,22 +1,10 @@
 import { useId } from 'react';
-import Svg, {
-  Circle,
-  ClipPath,
-  Defs,
-  Ellipse,
-  G,
-  LinearGradient,
-  Path,
-  Stop,
-} from 'react-native-svg';
+import { Circle, ClipPath, Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { VehicleSize } from '@/api/types';
 import { useIllustrationColors } from '@/hooks/use-illustration-colors';
 
 import { VEHICLE_SHAPES, type VehicleShape } from './vehicle-shapes';
-
-/** The origin is the centre of the bay, on the ground. */
-const VIEW_BOX = '-160 -114 320 132';
 
 /** Between a bumper and the bay's marking, in view box units. */
 const BAY_CLEARANCE = 12;
@@ -42,8 +30,7 @@ function Wheel({ offset, radius }: { offset: number; radius: number }) {
   );
 }
 
-/** An SVG group whose origin is that of its shape. */
-export function SideViewVehicle({ shape }: { shape: VehicleShape }) {
+function SideViewVehicle({ shape }: { shape: VehicleShape }) {
   const colors = useIllustrationColors();
   const id = useId();
   const { length, wheelRadius, axleOffsets } = shape;
@@ -98,8 +85,8 @@ function VehicleOutline({ shape }: { shape: VehicleShape }) {
   const colors = useIllustrationColors();
   const { body, glass, wheelRadius, axleOffsets } = shape;
   return (
-    <G stroke={colors.neutral} strokeWidth={1.5} strokeLinecap="round" strokeDasharray="4 5">
-      <Path d={body + glass} fill="none" />
+    <G stroke={colors.textSecondary} strokeWidth={1.5} strokeLinecap="round" strokeDasharray="4 5">
+      <Path d={body + glass} fill={colors.surface} />
       {axleOffsets.map((offset) => (
         <Circle key={offset} cx={offset} cy={-wheelRadius} r={wheelRadius} fill={colors.surface} />
       ))}
@@ -107,24 +94,27 @@ function VehicleOutline({ shape }: { shape: VehicleShape }) {
   );
 }
 
-/** A vehicle in a bay of its own length, or a dashed outline when `size` is null. */
+/**
+ * An SVG group whose origin is on the ground, in the middle of a bay of the vehicle's length.
+ * The vehicle is a dashed outline when `size` is null.
+ */
 export function VehicleDrawing({ size }: { size: VehicleSize | null }) {
   const colors = useIllustrationColors();
   const shape = VEHICLE_SHAPES[size ?? 'compact'];
   const bayHalfLength = shape.length / 2 + BAY_CLEARANCE;
 
   return (
-    <Svg width="100%" height="100%" viewBox={VIEW_BOX} aria-hidden>
+    <>
       <Path
         d={`M${-bayHalfLength} 3v5q0 4 4 4H${bayHalfLength - 4}q4 0 4-4v-5`}
         fill="none"
-        stroke={size ? colors.accentText : colors.borderStrong}
+        stroke={size ? colors.accentText : colors.marking}
         strokeWidth={2}
         strokeLinecap="round"
       />
       <G transform={`translate(${-shape.length / 2} 0)`}>
         {size ? <SideViewVehicle shape={shape} /> : <VehicleOutline shape={shape} />}
       </G>
-    </Svg>
+    </>
   );
 }

@@ -4,13 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import type { VehicleSize } from '@/api/types';
 import { AppText } from '@/components/app-text';
-import { FadeIn } from '@/components/fade-in';
-import { getCardStyle } from '@/components/surfaces';
 import { RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY, type Palette } from '@/constants/design';
 import { VEHICLE_SIZES } from '@/features/spots/lib/eligibility';
 import { useStyles, useTheme } from '@/hooks/use-theme';
-
-import { VehicleDrawing } from './vehicle-drawing';
 
 const NO_SIZE = 'none';
 
@@ -30,13 +26,7 @@ export function VehiclePicker({ size, onSelect, onClear }: VehiclePickerProps) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.card}>
-      <FadeIn key={size} style={styles.drawing}>
-        <VehicleDrawing size={size} />
-      </FadeIn>
-      <AppText variant="caption" color="textSecondary" style={styles.example}>
-        {t(`preferences.vehicle.example.${size ?? NO_SIZE}`)}
-      </AppText>
+    <View style={styles.container}>
       <View style={styles.field}>
         <Picker<VehicleSize | typeof NO_SIZE>
           accessibilityLabel={t('preferences.vehicle.title')}
@@ -53,15 +43,17 @@ export function VehiclePicker({ size, onSelect, onClear }: VehiclePickerProps) {
           ))}
         </Picker>
       </View>
+      <AppText variant="caption" color="textSecondary" style={styles.example}>
+        {t(`preferences.vehicle.example.${size ?? NO_SIZE}`)}
+      </AppText>
     </View>
   );
 }
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    card: { ...getCardStyle(colors), gap: SPACING.xs, padding: SPACING.md },
-    drawing: { width: '100%', aspectRatio: 320 / 132 },
-    example: { textAlign: 'center', marginBottom: SPACING.xs },
+    container: { gap: SPACING.xs },
+    example: { paddingHorizontal: SPACING.xxs },
     field: {
       paddingHorizontal: SPACING.sm,
       borderWidth: 1,

@@ -73,7 +73,7 @@ export const VEHICLE_SHAPES: Record<VehicleSize, VehicleShape> = {
     mirror: 'M154-60q0-8 6-8q7 1 7 8z',
     headlight: 'M222-55q17 1 24 7l-20-1z',
     tailLight: 'M3-59h19q-3 8-21 8z',
-    trim: 'M76-19H176M238-26h11M240-38h9M1-25h22M42-91C70-94 104-94 128-91',
+    trim: 'M76-19H176M238-26h11M240-38h9M1-25h22M42-88.5C70-91.5 104-91.5 128-88.5',
     wheelRadius: 20,
     axleOffsets: [50, 202],
   },

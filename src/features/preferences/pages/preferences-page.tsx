@@ -11,7 +11,7 @@ import { AlertsSwitch } from '../components/alerts-switch';
 import { SegmentedControl } from '../components/segmented-control';
 import { SpotTypePicker } from '../components/spot-type-picker';
 import { StrategyPicker } from '../components/strategy-picker';
-import { VehiclePicker } from '../components/vehicle-picker';
+import { VehicleCard } from '../components/vehicle-card';
 import { usePreferences, useUpdatePreferences } from '../hooks/use-preferences';
 import { APPEARANCES, LANGUAGE_SETTINGS } from '../lib/preferences';
 
@@ -34,7 +34,7 @@ export function PreferencesPage() {
   return (
     <Screen title={t('preferences.title')} leading={isAboveGuidance && backButton}>
       <Section index={0} title={t('preferences.vehicle.title')}>
-        <VehiclePicker
+        <VehicleCard
           size={preferences.vehicleSize}
           onSelect={(vehicleSize) => updatePreferences({ vehicleSize })}
         />

@@ -1,69 +1,13 @@
-import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { SideViewVehicle } from '@/features/preferences/components/vehicle-drawing';
-import { VEHICLE_SHAPES } from '@/features/preferences/components/vehicle-shapes';
+import { VehicleDrawing } from '@/features/preferences/components/vehicle-drawing';
 import { useIllustrationColors } from '@/hooks/use-illustration-colors';
 
 import { ParkingLetter } from './map-elements';
 import { Scene } from './scene';
+import { StreetBackdrop } from './street-backdrop';
 
-const GROUND_Y = 96;
-const STOREY_HEIGHT = 46;
-const WINDOW_XS = [14, 49, 84, 119];
-const BUILDING_WIDTH = 150;
-
-/** A Haussmann block: stone storeys with iron balconies under a zinc mansard roof. */
-function Building({ x, storeyCount }: { x: number; storeyCount: number }) {
-  const colors = useIllustrationColors();
-  const height = storeyCount * STOREY_HEIGHT;
-
-  return (
-    <G transform={`translate(${x} ${GROUND_Y - height})`}>
-      <Path d="M26-46h16v16H26zM104-43h22v13h-22z" fill={colors.facadeTrim} />
-      <Path d={`M0 0l12-32H${BUILDING_WIDTH - 12}l12 32z`} fill={colors.roof} />
-      {WINDOW_XS.map((windowX) => (
-        <Path
-          key={windowX}
-          d={`M${windowX + 3}-5v-13a5.5 5.5 0 0 1 11 0v13z`}
-          fill={colors.window}
-          stroke={colors.facadeTrim}
-          strokeWidth={2}
-        />
-      ))}
-      <Rect
-        width={BUILDING_WIDTH}
-        height={height}
-        fill={colors.facade}
-        stroke={colors.facadeTrim}
-      />
-      {Array.from({ length: storeyCount }, (_, storeyIndex) => (
-        <G key={storeyIndex} transform={`translate(0 ${storeyIndex * STOREY_HEIGHT})`}>
-          <Rect width={BUILDING_WIDTH} height={3} fill={colors.facadeTrim} />
-          {WINDOW_XS.map((windowX, windowIndex) => (
-            <G key={windowX} transform={`translate(${windowX} 12)`}>
-              <Rect
-                width={17}
-                height={30}
-                rx={2}
-                fill={
-                  (storeyIndex * 3 + windowIndex + storeyCount) % 5 === 0
-                    ? colors.litWindow
-                    : colors.window
-                }
-              />
-              <Path d="M8.5 0v30M0 9h17" stroke={colors.facade} />
-              <Path
-                d="M-2 21h21v10H-2zM3 21v10M8.5 21v10M14 21v10"
-                fill="none"
-                stroke={colors.roof}
-              />
-            </G>
-          ))}
-        </G>
-      ))}
-    </G>
-  );
-}
+const GROUND_Y = 80;
 
 function ParkingSign() {
   const colors = useIllustrationColors();
@@ -119,30 +63,15 @@ function ParkingMeter() {
 }
 
 export function SignageIllustration() {
-  const colors = useIllustrationColors();
   return (
     <Scene>
-      <Defs>
-        <LinearGradient id="signageSky" x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.skyTop} />
-          <Stop offset={0.6} stopColor={colors.skyBottom} />
-        </LinearGradient>
-      </Defs>
-      <Rect x={-180} y={-250} width={360} height={500} fill="url(#signageSky)" />
-      <Circle cx={118} cy={-182} r={18} fill={colors.headlight} />
+      <StreetBackdrop groundY={GROUND_Y} />
       <G strokeLinecap="round" strokeLinejoin="round">
-        <Building x={-240} storeyCount={4} />
-        <Building x={60} storeyCount={4} />
-        <Building x={-90} storeyCount={5} />
-        <Rect x={-180} y={GROUND_Y} width={360} height={160} fill={colors.street} />
-        <Rect x={-180} y={GROUND_Y} width={360} height={14} fill={colors.pavement} />
-        <Path d="M-180 146H180" stroke={colors.marking} strokeWidth={3} strokeDasharray="16 14" />
-        <Path d="M-160 208H180" stroke={colors.marking} strokeWidth={4} strokeDasharray="64 64" />
         <ParkingSign />
         <ParkingMeter />
-        <G transform="translate(-150 130) scale(0.95)">
-          <SideViewVehicle shape={VEHICLE_SHAPES.cityCar} />
-        </G>
+      </G>
+      <G transform={`translate(-62 ${GROUND_Y + 36}) scale(0.95)`}>
+        <VehicleDrawing size="cityCar" />
       </G>
     </Scene>
   );
