@@ -8,11 +8,13 @@ import unicodedata
 import zlib
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from functools import lru_cache
 from itertools import chain
 from operator import itemgetter
 from typing import BinaryIO, NamedTuple, TextIO
 
 from creneau.address_records import AddressRecord, normalize_suffix
+from creneau.services.geocoding.text import split_words
 
 REQUIRED_COLUMNS = ("numero", "rep", "nom_voie", "code_postal", "nom_commune", "lon", "lat")
 DELIMITERS = ";,\t"
@@ -139,25 +141,29 @@ def _parse_address(*fields: str) -> AddressRecord:
     is_overseas = postcode.startswith(OVERSEAS_POSTCODE_PREFIXES)
     bounds = OVERSEAS_BOUNDS if is_overseas else METROPOLITAN_BOUNDS
 
-    # Paris repeats the house number in some names: "12P3 Passage Petit Cerf".
-    first_word, _, other_words = street_name.partition(" ")
-    if suffix and first_word.lower() == number + suffix.lower():
-        street_name = other_words
+    street_name = _parse_name("nom_voie", street_name)
+    if suffix:
+        # Paris repeats the house number in some names: "12P3 Passage Petit Cerf".
+        first_word, _, other_words = street_name.partition(" ")
+        if first_word.lower() == number + suffix.lower():
+            street_name = _parse_name("nom_voie", other_words)
 
     return AddressRecord(
         number=int(number),
         suffix=normalize_suffix(suffix),
-        street_name=_parse_name("nom_voie", street_name),
+        street_name=street_name,
         postcode=postcode,
-        city=_parse_name("nom_commune", _ARRONDISSEMENT.sub("", city)),
+        city=_ARRONDISSEMENT.sub("", _parse_name("nom_commune", city)),
         lat=_parse_degrees("lat", lat, *bounds["lat"]),
         lng=_parse_degrees("lon", lon, *bounds["lon"]),
     )
 
 
+# Rows come street by street, so a name is nearly always a recent one.
+@lru_cache
 def _parse_name(column: str, value: str) -> str:
     name = unicodedata.normalize("NFC", " ".join(value.split()))
-    if not name.isprintable() or not any(map(str.isalnum, name)):
+    if not name.isprintable() or not split_words(name):
         raise ValueError(f"{column} {value!r} is not a name")
     return name
 

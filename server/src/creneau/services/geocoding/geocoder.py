@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from copy import copy
-from itertools import compress, islice
+from itertools import compress, islice, product
 
 import shapely
 
@@ -10,7 +10,11 @@ from creneau.address_records import AddressRecord, HouseNumber
 from creneau.schemas.geocoding import AddressSuggestion
 from creneau.services.geocoding.query_parser import QueryParser, Reading
 from creneau.services.geocoding.street import Street
-from creneau.services.geocoding.street_name_index import NameMatch, StreetNameIndex
+from creneau.services.geocoding.street_name_index import (
+    MIN_NAME_LETTERS_BY_TYPO_COUNT,
+    NameMatch,
+    StreetNameIndex,
+)
 
 # As many rows as a phone shows once its keyboard is dismissed.
 MAX_SUGGESTION_COUNT = 10
@@ -48,23 +52,27 @@ class Geocoder:
     def search_addresses(self, query: str) -> list[AddressSuggestion]:
         """Return the covered addresses that `query` can mean, the most likely first."""
         for reading, matches in self._match_readings(query):
-            if streets := self._get_streets(reading, matches):
+            if matches and (streets := self._get_streets(reading, matches)):
                 return list(islice(_build_suggestions(reading, streets), MAX_SUGGESTION_COUNT))
         return []
 
     def _match_readings(self, query: str) -> Iterator[tuple[Reading, list[NameMatch]]]:
-        """Yield each reading with its matches, trying typos only after every literal match."""
+        """Yield each reading with its matches: whole names first, then prefixes, then typos."""
         readings = []
         for reading in self._query_parser.parse_query(query):
             readings.append(reading)
+            yield reading, self._all_names.find_exact(reading.street_words)
+
+        # The few covered names are much faster to search. The others matter only when none of
+        # those matches: a match outside ends the search before a looser match inside is tried.
+        indexes = (self._covered_names, self._all_names)
+        for reading, names in product(readings, indexes):
             words, is_complete = reading.street_words, reading.is_street_complete
-            yield reading, self._all_names.find_exact(words)
-            # "12 rue" starts thousands of names. Those outside coverage matter only when none
-            # inside matches, to keep a correct prefix from being taken for a typo.
-            for names in (self._covered_names, self._all_names):
-                yield reading, names.find_by_prefix(words, is_last_word_complete=is_complete)
-        for reading in readings:
-            yield reading, self._all_names.find_similar(reading.street_words)
+            yield reading, names.find_by_prefix(words, is_last_word_complete=is_complete)
+        for typo_count, reading, names in product(
+            MIN_NAME_LETTERS_BY_TYPO_COUNT, readings, indexes
+        ):
+            yield reading, names.find_similar(reading.street_words, typo_count)
 
     def _get_streets(self, reading: Reading, matches: list[NameMatch]) -> list[Street]:
         cities = reading.locality.cities

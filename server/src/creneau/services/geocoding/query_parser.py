@@ -63,9 +63,9 @@ class QueryParser:
     def _parse_address(
         self, words: Words, locality: Locality, *, has_locality: bool
     ) -> Iterator[Reading]:
-        # A house number takes one word ("12b") or two ("12 bis").
-        word_counts = [count for count in (1, 2) if count < len(words)]
-        if self._parse_house_number(words[:1]):
+        # A house number takes one word ("12b") or two ("12 bis"), and leaves one to the street.
+        word_counts = range(1, min(len(words), 3))
+        if words[0][0].isdigit():
             for count in word_counts:
                 if house_number := self._parse_house_number(words[:count]):
                     yield Reading(house_number, words[count:], has_locality, locality)

@@ -16,10 +16,9 @@ from creneau.services.geocoding.text import (
     split_words,
 )
 
-# Below 3 letters, one edit turns most words into some street's name.
-MIN_NAME_LETTERS_FOR_ONE_TYPO = 3
-# In a shorter name, two edits would turn "avenue de Vichy" into "avenue de Clichy".
-MIN_NAME_LETTERS_FOR_TWO_TYPOS = 10
+# The length of name, without street type or articles, from which typos are tolerated. Any shorter,
+# one edit would reach too many names, and two would turn "Vichy" into "Clichy".
+MIN_NAME_LETTERS_BY_TYPO_COUNT = {0: 1, 1: 3, 2: 10}
 
 _MAX_CHARACTER = chr(0x10FFFF)
 
@@ -53,12 +52,11 @@ class StreetNameIndex:
     def find_exact(self, typed_words: Words) -> list[NameMatch]:
         """Match whole names: as written, else without articles, else without the street type."""
         words = expand_abbreviations(typed_words)
+        if matches := self._matches_by_full_name.get(words):
+            return matches
         short_words = remove_articles(words)
-        return (
-            self._matches_by_full_name.get(words)
-            or self._matches_by_short_name.get(short_words)
-            or self._matches_by_untyped_name.get(short_words, [])
-        )
+        matches = self._matches_by_short_name.get(short_words)
+        return matches or self._matches_by_untyped_name.get(short_words, [])
 
     def find_by_prefix(self, typed_words: Words, *, is_last_word_complete: bool) -> list[NameMatch]:
         """Match the names that have a spelling starting with `typed_words`."""
@@ -80,21 +78,17 @@ class StreetNameIndex:
                 return matches
         return []
 
-    def find_similar(self, typed_words: Words) -> list[NameMatch]:
-        """Match the names at the smallest edit distance from `typed_words`, ignoring spaces."""
+    def find_similar(self, typed_words: Words, typo_count: int) -> list[NameMatch]:
+        """Match the names within `typo_count` edits of `typed_words`, ignoring spaces."""
         words = expand_abbreviations(typed_words)
-        short_words = remove_articles(words)
-        typed_letters = dict.fromkeys(("".join(words), "".join(short_words)))
-        for distance in range(self._get_max_distance(short_words) + 1):
-            matches = [
-                match
-                for letters in typed_letters
-                for similar_letters in self._get_similar_letters(letters, distance)
-                for match in self._matches_by_letters[similar_letters]
-            ]
-            if matches:
-                return matches
-        return []
+        if sum(map(len, self._get_name_words(words))) < MIN_NAME_LETTERS_BY_TYPO_COUNT[typo_count]:
+            return []
+        return [
+            match
+            for letters in {"".join(words), "".join(remove_articles(words))}
+            for similar_letters in self._get_similar_letters(letters, typo_count)
+            for match in self._matches_by_letters[similar_letters]
+        ]
 
     def _add_name(self, name: str, name_index: int) -> None:
         words = expand_abbreviations(split_words(name))
@@ -124,7 +118,8 @@ class StreetNameIndex:
 
     def _get_similar_letters(self, letters: str, max_distance: int) -> Iterator[str]:
         if max_distance == 0:
-            yield from self._matches_by_letters.keys() & {letters}
+            if letters in self._matches_by_letters:
+                yield letters
             return
         for length in range(len(letters) - max_distance, len(letters) + max_distance + 1):
             for similar_letters, _distance, _index in process.extract(
@@ -139,9 +134,3 @@ class StreetNameIndex:
     def _get_name_words(self, words: Words) -> Words:
         untyped_words = words[1:] if words[0] in self._street_types else words
         return tuple(word for word in untyped_words if word not in ARTICLES)
-
-    def _get_max_distance(self, words: Words) -> int:
-        name_letter_count = sum(map(len, self._get_name_words(words)))
-        if name_letter_count >= MIN_NAME_LETTERS_FOR_TWO_TYPOS:
-            return 2
-        return 1 if name_letter_count >= MIN_NAME_LETTERS_FOR_ONE_TYPO else 0

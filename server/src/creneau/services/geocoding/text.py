@@ -53,10 +53,11 @@ def split_words(text: str) -> Words:
 
 
 def expand_abbreviations(words: Words) -> Words:
-    street_type = [STREET_TYPE_ABBREVIATIONS.get(word, word) for word in words[:1]]
-    return tuple(NAME_ABBREVIATIONS.get(word, word) for word in (*street_type, *words[1:]))
+    expanded_words = [NAME_ABBREVIATIONS.get(word, word) for word in words]
+    expanded_words[0] = STREET_TYPE_ABBREVIATIONS.get(words[0], expanded_words[0])
+    return tuple(expanded_words)
 
 
 def remove_articles(words: Words) -> Words:
     """Remove articles, except as the last word: there "d" may be the start of "Droux"."""
-    return (*(word for word in words[:-1] if word not in ARTICLES), *words[-1:])
+    return (*[word for word in words[:-1] if word not in ARTICLES], *words[-1:])
