@@ -77,8 +77,8 @@ def environment(database_url: str, upstream: FakeUpstream, graph_directory: Path
 @pytest.fixture
 def settings(environment: dict[str, str]) -> ServerSettings:
     """Settings under which only the test triggers a fetch, and a busy machine never times out."""
-    required = {name.lower(): value for name, value in environment.items()}
-    return ServerSettings(**required, fetch_interval_seconds=3600, fetch_timeout_seconds=60)
+    variables = environment | {"FETCH_INTERVAL_SECONDS": "3600", "FETCH_TIMEOUT_SECONDS": "60"}
+    return ServerSettings(**{name.lower(): value for name, value in variables.items()})
 
 
 @pytest.fixture

@@ -42,7 +42,6 @@ class RelativeSide(StrEnum):
 
 class AnalyticsEventName(StrEnum):
     APP_OPENED = "appOpened"
-    ONBOARDING_COMPLETED = "onboardingCompleted"
     DESTINATION_SELECTED = "destinationSelected"
     DESTINATION_SAVED = "destinationSaved"
     GUIDANCE_STARTED = "guidanceStarted"

@@ -62,14 +62,17 @@ def refuse_connections(database_url: str) -> Iterator[None]:
 
 
 def count_advisory_locks(database_url: str) -> int:
-    return count_locks(database_url, "locktype = 'advisory'")
+    return _count_locks(database_url, "locktype = 'advisory'")
 
 
-def count_locks(database_url: str, condition: str) -> int:
+def count_blocked_sessions(database_url: str) -> int:
+    return _count_locks(database_url, "NOT granted")
+
+
+def _count_locks(database_url: str, condition: str) -> int:
+    query = (
+        "SELECT count(*) FROM pg_locks JOIN pg_stat_activity USING (pid) "
+        f"WHERE datname = current_database() AND {condition}"
+    )
     with begin_transaction(database_url) as connection:
-        return connection.scalar(
-            text(
-                "SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = database "
-                f"WHERE datname = current_database() AND {condition}"
-            )
-        )
+        return connection.scalar(text(query))

@@ -21,6 +21,7 @@ CRENEAU_EXECUTABLE = Path(sys.executable).with_name("creneau")
 # Reached only on failure, so it can be long enough for a heavily loaded machine.
 _TIMEOUT_SECONDS = 90
 _POLL_INTERVAL_SECONDS = 0.05
+_STARTUP_EVENT = "Application startup complete."
 
 
 def wait_until[T](get_result: Callable[[], T]) -> T:
@@ -102,4 +103,7 @@ def run_server(
     with run_http_process(
         [executable, "serve", "--workers", str(worker_count)], environment
     ) as server:
+        if worker_count > 1:
+            # The first response proves only that one worker has started.
+            wait_until(lambda: len(server.list_log_events(_STARTUP_EVENT)) >= worker_count)
         yield server
