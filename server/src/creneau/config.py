@@ -48,7 +48,7 @@ class ServerSettings(DatabaseSettings, GraphSettings):
     fetch_interval_seconds: Seconds = 5
     # Below the interval, so that a hanging request does not delay the next one.
     fetch_timeout_seconds: Seconds = 4
-    # About 290,000 spots, twice the on-street capacity of Paris.
+    # About 250,000 spots with their segments.
     max_snapshot_bytes: PositiveInt = 64 * 1024 * 1024
 
     cors_origins: Annotated[tuple[Origin, ...], NoDecode] = ()

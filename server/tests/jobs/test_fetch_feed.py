@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 from pydantic import HttpUrl, SecretStr
-from sqlalchemy import update
+from sqlalchemy import delete, update
 from structlog.testing import capture_logs
 
 from creneau.database import begin_transaction
@@ -131,6 +131,18 @@ def test_starts_with_the_stored_feed_while_upstream_is_unreachable(settings, ups
 
     with run_app(settings, feed_url=closed_url) as restarted_client:
         assert get_feed_content(restarted_client) == expected
+
+
+def test_deleting_the_ingests_recovers_from_a_swapped_first_snapshot(
+    client, ingest_snapshot, database_url
+):
+    ingest_snapshot(build_swapped_snapshot())
+    with begin_transaction(database_url) as connection:
+        connection.execute(delete(Ingest))
+
+    ingest_snapshot(build_snapshot())
+
+    assert get_feed_content(client)["spots"] == [build_spot()]
 
 
 def test_a_frozen_source_does_not_refresh_the_timestamps(client, ingest_snapshot):

@@ -52,7 +52,8 @@ class JobScheduler:
         except Exception as error:
             if name not in self._failing_jobs:
                 self._failing_jobs.add(name)
-                logger.error("job_failed", job=name, exc_info=error)
+                # A job handles no client input, so its error message is safe to log.
+                logger.error("job_failed", job=name, reason=str(error), exc_info=error)
         else:
             if name in self._failing_jobs:
                 self._failing_jobs.remove(name)

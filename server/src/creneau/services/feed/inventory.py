@@ -8,7 +8,7 @@ from shapely import MultiPolygon, Polygon
 
 from creneau.records import LatLng, SegmentRecord, Snapshot, SpotRecord, ZoneRecord
 
-# Neighbouring zones rarely share exact vertices. Gaps up to twice this wide (about 4 m) are closed.
+# Neighbouring zones rarely share exact vertices. Gaps up to twice this wide (3 to 4 m) are closed.
 _SLIVER_DEGREES = 2e-5
 # About 0.1 m.
 _PRECISION_DEGREES = 1e-6
