@@ -32,7 +32,7 @@ export default defineConfig<object, StackOptions>({
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 900_000,
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],
 });

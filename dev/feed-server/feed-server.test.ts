@@ -1,17 +1,12 @@
 import { createFeedClient, type FeedClient } from './feed-client';
 import { startFeedServer } from './feed-server';
-import { snapshotSchema, type Snapshot } from './snapshot';
+import { fetchSnapshot } from './snapshot';
 import { buildSnapshot } from '../sample/build-snapshot';
 import type { HttpServer } from '../stack/http-server';
 
 const snapshot = buildSnapshot();
 let server: HttpServer;
 let client: FeedClient;
-
-async function fetchSnapshot(): Promise<Snapshot> {
-  const response = await fetch(`${server.url}/feed`);
-  return snapshotSchema.parse(await response.json());
-}
 
 beforeEach(async () => {
   // Only the simulation's interval is faked: HTTP needs the other timers.
@@ -27,13 +22,13 @@ afterEach(async () => {
 
 describe('stand-in feed', () => {
   it('serves the snapshot', async () => {
-    expect(await fetchSnapshot()).toEqual(snapshot);
+    expect(await fetchSnapshot(server.url)).toEqual(snapshot);
   });
 
   it('changes statuses over time', async () => {
     jest.advanceTimersByTime(60_000);
 
-    expect((await fetchSnapshot()).spots).not.toEqual(snapshot.spots);
+    expect((await fetchSnapshot(server.url)).spots).not.toEqual(snapshot.spots);
   });
 
   it('freezes statuses while the simulation is stopped', async () => {
@@ -41,7 +36,7 @@ describe('stand-in feed', () => {
 
     jest.advanceTimersByTime(60_000);
 
-    expect((await fetchSnapshot()).spots).toEqual(snapshot.spots);
+    expect((await fetchSnapshot(server.url)).spots).toEqual(snapshot.spots);
   });
 
   it('sets the status of a spot', async () => {
@@ -49,7 +44,7 @@ describe('stand-in feed', () => {
 
     await client.setSpotStatus(freeSpot.id, 'taken');
 
-    const { spots } = await fetchSnapshot();
+    const { spots } = await fetchSnapshot(server.url);
     expect(spots.find((spot) => spot.id === freeSpot.id)?.status).toBe('taken');
   });
 
@@ -62,7 +57,7 @@ describe('stand-in feed', () => {
 
     await client.setSnapshot(replacement);
 
-    expect(await fetchSnapshot()).toEqual(replacement);
+    expect(await fetchSnapshot(server.url)).toEqual(replacement);
   });
 
   it('rejects an invalid snapshot and keeps the current one', async () => {
@@ -70,7 +65,7 @@ describe('stand-in feed', () => {
 
     await expect(client.setSnapshot({ ...snapshot, spots })).rejects.toThrow(/400.*probability/);
 
-    expect(await fetchSnapshot()).toEqual(snapshot);
+    expect(await fetchSnapshot(server.url)).toEqual(snapshot);
   });
 
   it('answers with the status code of a fault', async () => {
@@ -92,6 +87,6 @@ describe('stand-in feed', () => {
 
     await client.setFault({});
 
-    expect(await fetchSnapshot()).toEqual(snapshot);
+    expect(await fetchSnapshot(server.url)).toEqual(snapshot);
   });
 });

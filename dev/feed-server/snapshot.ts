@@ -50,3 +50,8 @@ export type SpotStatus = SpotRecord['status'];
 export async function readSnapshot(feedFile: string): Promise<Snapshot> {
   return snapshotSchema.parse(JSON.parse(await readFile(feedFile, 'utf8')));
 }
+
+export async function fetchSnapshot(feedServerUrl: string): Promise<Snapshot> {
+  const response = await fetch(`${feedServerUrl}/feed`);
+  return snapshotSchema.parse(await response.json());
+}

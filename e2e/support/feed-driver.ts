@@ -1,5 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Fault } from '../../dev/feed-server/feed-server';
-import type { Snapshot, SpotRecord, SpotStatus } from '../../dev/feed-server/snapshot';
+import {
+  fetchSnapshot,
+  type Snapshot,
+  type SpotRecord,
+  type SpotStatus,
+} from '../../dev/feed-server/snapshot';
 import { waitForIngest } from '../../dev/stack/api-server';
 import type { TestStack } from '../../dev/stack/test-stack';
 
@@ -7,14 +14,12 @@ import type { TestStack } from '../../dev/stack/test-stack';
 export class FeedDriver {
   /** The dataset as it is at the start of every test. */
   readonly snapshot: Snapshot;
-  private isModified = false;
 
   constructor(private readonly stack: TestStack) {
     this.snapshot = stack.snapshot;
   }
 
   async setSnapshot(snapshot: Snapshot): Promise<void> {
-    this.isModified = true;
     await this.stack.feedClient.setSnapshot(snapshot);
     await waitForIngest(this.stack.api);
   }
@@ -30,21 +35,19 @@ export class FeedDriver {
     status: SpotStatus,
     { isAwaited = true } = {},
   ): Promise<void> {
-    this.isModified = true;
     await this.stack.feedClient.setSpotStatus(spotId, status);
     if (isAwaited) await waitForIngest(this.stack.api);
   }
 
   /** Makes upstream fail or stall; the API keeps serving its last snapshot. */
   async setFault(fault: Fault): Promise<void> {
-    this.isModified = true;
     await this.stack.feedClient.setFault(fault);
   }
 
+  /** Undoes every change, including one made through the preview's panel. */
   async reset(): Promise<void> {
-    if (!this.isModified) return;
     await this.setFault({});
-    await this.setSnapshot(this.snapshot);
-    this.isModified = false;
+    const upstreamSnapshot = await fetchSnapshot(this.stack.feedServerUrl);
+    if (!isDeepStrictEqual(upstreamSnapshot, this.snapshot)) await this.setSnapshot(this.snapshot);
   }
 }

@@ -38,11 +38,14 @@ export const test = baseTest.extend<TestFixtures, StackOptions & { stack: Previe
 
   app: async ({ page, stack }, provide) => provide(await AppDriver.attach(page, stack)),
 
-  feed: async ({ stack }, provide) => {
-    const feed = new FeedDriver(stack);
-    await provide(feed);
-    await feed.reset();
-  },
+  feed: [
+    async ({ stack }, provide) => {
+      const feed = new FeedDriver(stack);
+      await provide(feed);
+      await feed.reset();
+    },
+    { auto: true },
+  ],
 
   consoleMonitor: [
     async ({ page }, provide) => {

@@ -1,3 +1,4 @@
+import { openDatabase } from '@/services/sqlite';
 import type { Services } from '@/services/types';
 
 import { createCarControl } from './car-control';
@@ -31,6 +32,7 @@ function createControl(feedServerUrl: string): PreviewControl {
     device: deviceStore,
     getMapContent,
     tapNotification,
+    openDatabase,
     isMapIdle: () => listVisibleMaps().every((map) => map.isIdle()),
     pressSegment: (segmentId) => getTopmostMap()?.props.onSegmentPress?.(segmentId),
     getMapCenter: () => getTopmostMap()?.getCenter() ?? null,

@@ -1,7 +1,13 @@
 import type { StoreApi } from 'zustand';
 
 import type { LatLng } from '@/lib/geometry';
-import type { LocationAccess, MapViewProps, NotificationText, PositionFix } from '@/services/types';
+import type {
+  LocationAccess,
+  MapViewProps,
+  NotificationText,
+  PositionFix,
+  Services,
+} from '@/services/types';
 
 export type Car = Omit<PositionFix, 'timestampMs'>;
 
@@ -65,6 +71,8 @@ export interface PreviewControl {
   driveRoute(options?: DriveOptions): Promise<void>;
   stopDriving(): void;
   tapNotification(zoneId: string): void;
+  /** Connects to the app's SQLite database. */
+  openDatabase: Services['openDatabase'];
 }
 
 export interface PreviewOptions {

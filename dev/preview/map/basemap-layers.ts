@@ -26,14 +26,14 @@ function matchRoadClass<Value extends string | number>(
   ];
 }
 
-/** Pixels by zoom and class; from zoom 17 on, roads approach their true width. */
-function getRoadWidth(casingPixels: number): ExpressionSpecification {
+/** Pixels by zoom and class. `marginRatio` adds that many widths of a local street. */
+function getRoadWidth(casingPixels: number, marginRatio = 0): ExpressionSpecification {
   const getStop = (localPixels: number) =>
     matchRoadClass(
-      localPixels * 1.8 + casingPixels,
-      localPixels * 1.35 + casingPixels,
-      localPixels + casingPixels,
-      localPixels * 0.4 + casingPixels,
+      localPixels * (1.8 + marginRatio) + casingPixels,
+      localPixels * (1.35 + marginRatio) + casingPixels,
+      localPixels * (1 + marginRatio) + casingPixels,
+      localPixels * (0.4 + marginRatio) + casingPixels,
     );
   return [
     'interpolate',
@@ -48,7 +48,7 @@ function getRoadWidth(casingPixels: number): ExpressionSpecification {
   ];
 }
 
-export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
+export function buildGroundLayers({ map, borderStrong }: Palette): LayerSpecification[] {
   const roadLayer = {
     type: 'line',
     source: 'basemap',
@@ -59,9 +59,34 @@ export function buildGroundLayers({ map }: Palette): LayerSpecification[] {
       'line-sort-key': matchRoadClass(3, 2, 1, 0),
     },
   } as const;
+  const frontageColor: ExpressionSpecification = [
+    'interpolate',
+    ['linear'],
+    0.25,
+    0,
+    map.land,
+    1,
+    borderStrong,
+  ];
 
   return [
     { id: 'land', type: 'background', paint: { 'background-color': map.land } },
+    // The data has no buildings. A band behind each pavement suggests the Paris perimeter block.
+    {
+      ...roadLayer,
+      id: 'frontages',
+      minzoom: 15.5,
+      paint: {
+        'line-color': ['interpolate', ['linear'], ['zoom'], 15.5, map.land, 16.5, frontageColor],
+        'line-width': getRoadWidth(0, 3.4),
+      },
+    },
+    {
+      ...roadLayer,
+      id: 'pavements',
+      minzoom: 15.5,
+      paint: { 'line-color': map.land, 'line-width': getRoadWidth(0, 0.6) },
+    },
     {
       id: 'parks',
       type: 'fill',
@@ -96,6 +121,22 @@ export function buildLabelLayers({ map, success }: Palette): LayerSpecification[
   const haloPaint = { 'text-halo-color': map.labelHalo, 'text-halo-width': 1.6 };
 
   return [
+    {
+      id: 'one-way-arrows',
+      type: 'symbol',
+      source: 'basemap',
+      filter: ['match', ['get', 'oneway'], ['yes', '-1'], true, false],
+      minzoom: 16,
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 140,
+        'text-field': ['match', ['get', 'oneway'], 'yes', '→', '←'],
+        'text-font': [FONT_FAMILY.medium],
+        'text-size': 13,
+        'text-keep-upright': false,
+      },
+      paint: { 'text-color': map.label, 'text-opacity': 0.4 },
+    },
     {
       id: 'park-labels',
       type: 'symbol',
