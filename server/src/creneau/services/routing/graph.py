@@ -12,6 +12,8 @@ from creneau.schemas.routing import ManeuverModifier, ManeuverType
 
 # Covers GPS heading error and a bend, and excludes a cross street.
 HEADING_TOLERANCE_DEGREES = 45
+# Covers the rounding of coordinates to 0.1 m.
+_VERTEX_RADIUS_METERS = 0.2
 
 
 class Waypoint(NamedTuple):
@@ -19,7 +21,7 @@ class Waypoint(NamedTuple):
 
     position: Position
     radius_meters: float
-    heading_degrees: int | None = None
+    heading_degrees: float | None = None
     # On a two-way street, selects the direction of travel that has the position on its kerb side.
     is_kerbside: bool = False
 
@@ -32,8 +34,6 @@ class Step(NamedTuple):
     exit_number: int | None
     street_name: str
     geometry: list[Position]
-    # Counts the step's own start.
-    junction_count: int
 
 
 class Leg(NamedTuple):
@@ -51,13 +51,27 @@ class Graph:
         )
 
     def can_snap(self, waypoint: Waypoint) -> bool:
+        return self.measure_snap_distance(waypoint) < math.inf
+
+    def measure_snap_distance(self, waypoint: Waypoint) -> float:
+        """Return meters to the nearest street that fits the waypoint, infinite if none does."""
         try:
-            self._engine.Nearest(osrm.NearestParameters(**_build_arguments([waypoint])))
+            result = self._engine.Nearest(osrm.NearestParameters(**_build_arguments([waypoint])))
         except RuntimeError as error:
             if _has_code(error, "NoSegment"):
-                return False
+                return math.inf
             raise
-        return True
+        return float(result["waypoints"][0]["distance"])
+
+    def is_junction(self, vertex: Position) -> bool:
+        """Whether three or more edges meet at a vertex of a leg.
+
+        A step's `intersections` would not do: it omits some junctions that need no instruction.
+        """
+        arguments = _build_arguments([Waypoint(vertex, _VERTEX_RADIUS_METERS)])
+        parameters = osrm.NearestParameters(**arguments, snapping="any")
+        parameters.number_of_results = 3
+        return len(self._engine.Nearest(parameters)["waypoints"]) == 3
 
     def find_leg(self, origin: Waypoint, destination: Waypoint) -> Leg | None:
         """Return the best path, or None if there is none or a waypoint cannot be snapped."""
@@ -96,7 +110,7 @@ def _build_arguments(waypoints: Sequence[Waypoint]) -> dict[str, object]:
         "bearings": [
             None
             if waypoint.heading_degrees is None
-            else (waypoint.heading_degrees, HEADING_TOLERANCE_DEGREES)
+            else (round(waypoint.heading_degrees) % 360, HEADING_TOLERANCE_DEGREES)
             for waypoint in waypoints
         ],
         "approaches": ["curb" if waypoint.is_kerbside else None for waypoint in waypoints],
@@ -112,7 +126,6 @@ def _parse_step(step: Any) -> Step:
         exit_number=int(maneuver["exit"]) if "exit" in maneuver else None,
         street_name=step["name"],
         geometry=[(point[1], point[0]) for point in step["geometry"]["coordinates"]],
-        junction_count=len(step["intersections"]),
     )
 
 

@@ -7,7 +7,7 @@ memory-maps its files, so they are never rewritten; unlinking them leaves existi
 import shutil
 import uuid
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import chdir, contextmanager
 from pathlib import Path
 
 from creneau.config import ConfigurationError
@@ -17,9 +17,9 @@ from creneau.services.routing.graph import Graph
 CURRENT_LINK_NAME = "current"
 
 
-def get_graph_path(version_directory: Path, travel_mode: TravelMode) -> Path:
-    """Return the base path that OSRM extends into the names of one graph's files."""
-    return version_directory / f"{travel_mode}.osrm"
+def get_graph_name(travel_mode: TravelMode) -> str:
+    """Return the base name that OSRM extends into the names of one graph's files."""
+    return f"{travel_mode}.osrm"
 
 
 def find_current_version(graph_directory: Path) -> Path | None:
@@ -34,7 +34,9 @@ def load_graphs(graph_directory: Path) -> dict[TravelMode, Graph]:
     if version_directory is None:
         raise ConfigurationError(f"GRAPH_DIRECTORY ({graph_directory}) has no graphs. {remedy}")
     try:
-        return {mode: Graph(get_graph_path(version_directory, mode)) for mode in TravelMode}
+        # Given a full path, OSRM would delete an ".osm" from the name of a directory in it.
+        with chdir(version_directory):
+            return {mode: Graph(Path(get_graph_name(mode))) for mode in TravelMode}
     except RuntimeError as error:
         # Files that are missing, damaged, or written by another release of OSRM.
         raise ConfigurationError(

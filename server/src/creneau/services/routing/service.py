@@ -81,7 +81,7 @@ class RoutingService:
         """Constrain the origin to the heading if a street there fits it, else to the nearest."""
         graph = self._graphs[travel_mode]
         if heading_degrees is not None and travel_mode is TravelMode.DRIVING:
-            directed = Waypoint(position, HEADING_RADIUS_METERS, round(heading_degrees) % 360)
+            directed = Waypoint(position, HEADING_RADIUS_METERS, heading_degrees)
             if graph.can_snap(directed):
                 return directed
         undirected = Waypoint(position, MAX_SNAP_DISTANCE_METERS)

@@ -1,11 +1,13 @@
 """Locates a segment's spots on a graph, relative to reference points that many spots share.
 
-Snapping a coordinate is nine tenths of the cost of an OSRM table. But a route cannot join or leave
-a street between two junctions, so the distance to every spot there follows from the distance to
-one or two reference points, and only those need snapping. OSRM itself confirms that no junction
-lies between a spot and its reference; where it does not, the spot is its own reference.
+Snapping coordinates is most of the cost of an OSRM table. But a route cannot join or leave a
+street between two junctions, so the distance to every spot on such a stretch follows from the
+distance to one or two reference points, and only those need snapping. OSRM itself confirms that a
+stretch has no junction; a spot on no such stretch is its own reference. A spot that cannot be
+snapped gets no location, since it would fail a whole table.
 """
 
+import math
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
@@ -19,11 +21,16 @@ from creneau.services.routing.graph import Graph, Waypoint
 DRIVING_RADIUS_METERS = 10
 # A street closed to pedestrians is reached from the nearest footway.
 WALKING_RADIUS_METERS = 50
-# How much a street's length may differ between the feed and the graph. With the shift below and
+# How much a stretch's length may differ between the feed and the graph. With the shift below and
 # rounding, it keeps a derived distance within 3 m of the measured one.
 LENGTH_TOLERANCE_METERS = 2.0
+# Snap distances closer than this are to the same street.
+_SNAP_TOLERANCE_METERS = 0.3
 # At most 0.5 m along the diagonal.
 _JUNCTION_SHIFT_DEGREES = 3e-6
+# OSRM trims a route's first or last meter at a junction, so a stretch is checked with this
+# much more at each end.
+_STRETCH_MARGIN_METERS = 1.5
 
 
 class Reference(NamedTuple):
@@ -39,7 +46,7 @@ class SpotLocation(NamedTuple):
 
 
 class _Bay(NamedTuple):
-    # From the start of the segment. It comes first so that bays sort along the street.
+    # It comes first so that bays sort along the street.
     offset_meters: float
     spot_id: str
     waypoint: Waypoint
@@ -48,15 +55,29 @@ class _Bay(NamedTuple):
 def locate_for_driving(
     graph: Graph, segment: SegmentRecord, spots: Sequence[SpotRecord]
 ) -> dict[str, SpotLocation]:
-    """A car passes the spots of one kerb in order, so the last one is the reference of them all."""
-    center_line = CenterLine(segment.geometry)
-    locations: dict[str, SpotLocation] = {}
-    for side in NumberSide:
-        kerb_spots = (spot for spot in spots if spot.side is side)
-        bays = _list_bays(
-            graph, center_line, segment, kerb_spots, DRIVING_RADIUS_METERS, is_kerbside=True
+    """Put each spot on its segment, in the direction of travel that has it on the right.
+
+    The spot's own coordinates would not do: near a corner they can be closer to the cross street.
+    """
+    forward, backward = CenterLine(segment.geometry), CenterLine(segment.geometry[::-1])
+    bays_by_lane: dict[CenterLine, list[_Bay]] = {forward: [], backward: []}
+    for spot in spots:
+        is_right = (spot.side is NumberSide.EVEN) == (
+            segment.even_number_side is RelativeSide.RIGHT
         )
-        locations |= _locate_along_kerb(graph, bays)
+        near_lane, far_lane = (forward, backward) if is_right else (backward, forward)
+        near_bay, far_bay = _create_lane_bay(near_lane, spot), _create_lane_bay(far_lane, spot)
+        near_meters = graph.measure_snap_distance(near_bay.waypoint)
+        far_meters = graph.measure_snap_distance(far_bay.waypoint)
+        # Against a one-way street, the near lane snaps to another street or to none.
+        if far_meters + _SNAP_TOLERANCE_METERS < near_meters:
+            bays_by_lane[far_lane].append(far_bay)
+        elif near_meters < math.inf:
+            bays_by_lane[near_lane].append(near_bay)
+
+    locations: dict[str, SpotLocation] = {}
+    for lane, bays in bays_by_lane.items():
+        locations |= _locate_along_lane(graph, lane, sorted(bays))
     return locations
 
 
@@ -65,7 +86,13 @@ def locate_for_walking(
 ) -> dict[str, SpotLocation]:
     """A pedestrian enters by either end of the segment, and adjacent segments share their ends."""
     center_line = CenterLine(segment.geometry)
-    bays = _list_bays(graph, center_line, segment, spots, WALKING_RADIUS_METERS, is_kerbside=False)
+    bays = []
+    for spot in spots:
+        offset_meters = center_line.find_offset((spot.lat, spot.lng))
+        waypoint = Waypoint(center_line.get_position(offset_meters), WALKING_RADIUS_METERS)
+        if graph.can_snap(waypoint):
+            bays.append(_Bay(offset_meters, spot.id, waypoint))
+
     start = Waypoint(segment.geometry[0], WALKING_RADIUS_METERS)
     end = Waypoint(segment.geometry[-1], WALKING_RADIUS_METERS)
     if not _is_unbranched(graph, start, end, center_line.length_meters):
@@ -84,67 +111,55 @@ def locate_for_walking(
     }
 
 
-def _shift_off_junction(waypoint: Waypoint) -> Waypoint:
-    """Exactly on a junction, OSRM searches for each street that meets there: 25% more time."""
-    lat, lng = waypoint.position
-    return waypoint._replace(
-        position=(lat + _JUNCTION_SHIFT_DEGREES, lng + _JUNCTION_SHIFT_DEGREES)
-    )
+def _create_lane_bay(lane: CenterLine, spot: SpotRecord) -> _Bay:
+    offset_meters = lane.find_offset((spot.lat, spot.lng))
+    return _Bay(offset_meters, spot.id, _create_lane_waypoint(lane, offset_meters))
 
 
-def _list_bays(
-    graph: Graph,
-    center_line: CenterLine,
-    segment: SegmentRecord,
-    spots: Iterable[SpotRecord],
-    radius_meters: float,
-    *,
-    is_kerbside: bool,
-) -> list[_Bay]:
-    """List the spots along the street, without those that OSRM cannot snap: one fails a table."""
-    bays = []
-    for spot in spots:
-        is_right = (spot.side is NumberSide.EVEN) == (
-            segment.even_number_side is RelativeSide.RIGHT
-        )
-        side = RelativeSide.RIGHT if is_right else RelativeSide.LEFT
-        offset_meters, position = center_line.find_kerb_point((spot.lat, spot.lng), side)
-        waypoint = Waypoint(position, radius_meters, is_kerbside=is_kerbside)
-        if graph.can_snap(waypoint):
-            bays.append(_Bay(offset_meters, spot.id, waypoint))
-    return sorted(bays)
+def _create_lane_waypoint(lane: CenterLine, offset_meters: float) -> Waypoint:
+    heading_degrees = lane.get_heading_degrees(offset_meters)
+    return Waypoint(lane.get_position(offset_meters), DRIVING_RADIUS_METERS, heading_degrees)
 
 
-def _locate_along_kerb(graph: Graph, bays: Sequence[_Bay]) -> dict[str, SpotLocation]:
+def _locate_along_lane(
+    graph: Graph, lane: CenterLine, bays: Sequence[_Bay]
+) -> dict[str, SpotLocation]:
+    """Halve `bays` until each part lies on one stretch, whose last bay is then the reference."""
     if len(bays) < 2:
         return _locate_individually(bays)
 
-    length_meters = bays[-1].offset_meters - bays[0].offset_meters
-    for first, last in ((bays[0], bays[-1]), (bays[-1], bays[0])):
-        if _is_unbranched(graph, first.waypoint, last.waypoint, length_meters):
-            return {
-                bay.spot_id: SpotLocation(
-                    bay.waypoint,
-                    (Reference(last.waypoint, -abs(last.offset_meters - bay.offset_meters)),),
-                )
-                for bay in bays
-            }
+    first, last = bays[0], bays[-1]
+    start_meters = first.offset_meters - _STRETCH_MARGIN_METERS
+    end_meters = last.offset_meters + _STRETCH_MARGIN_METERS
+    start, end = _create_lane_waypoint(lane, start_meters), _create_lane_waypoint(lane, end_meters)
+    if _is_unbranched(graph, start, end, end_meters - start_meters):
+        return {
+            bay.spot_id: SpotLocation(
+                bay.waypoint, (Reference(last.waypoint, bay.offset_meters - last.offset_meters),)
+            )
+            for bay in bays
+        }
 
     middle = len(bays) // 2
-    return _locate_along_kerb(graph, bays[:middle]) | _locate_along_kerb(graph, bays[middle:])
+    first_half = _locate_along_lane(graph, lane, bays[:middle])
+    return first_half | _locate_along_lane(graph, lane, bays[middle:])
 
 
 def _locate_individually(bays: Iterable[_Bay]) -> dict[str, SpotLocation]:
     return {bay.spot_id: SpotLocation(bay.waypoint, (Reference(bay.waypoint, 0),)) for bay in bays}
 
 
+def _shift_off_junction(waypoint: Waypoint) -> Waypoint:
+    """Exactly on a junction, OSRM searches for each street that meets there: 25% more time."""
+    lat, lng = waypoint.position
+    shifted_position = (lat + _JUNCTION_SHIFT_DEGREES, lng + _JUNCTION_SHIFT_DEGREES)
+    return waypoint._replace(position=shifted_position)
+
+
 def _is_unbranched(graph: Graph, start: Waypoint, end: Waypoint, length_meters: float) -> bool:
     """Whether the route from `start` to `end` is `length_meters` long and passes no junction."""
     leg = graph.find_leg(start, end)
-    if leg is None:
+    if leg is None or abs(leg.distance_meters - length_meters) > LENGTH_TOLERANCE_METERS:
         return False
-    # The departure and the arrival count as one junction each.
-    junction_count = sum(step.junction_count for step in leg.steps) - 2
-    return (
-        junction_count == 0 and abs(leg.distance_meters - length_meters) <= LENGTH_TOLERANCE_METERS
-    )
+    vertices = dict.fromkeys(vertex for step in leg.steps for vertex in step.geometry)
+    return not any(map(graph.is_junction, list(vertices)[1:-1]))
