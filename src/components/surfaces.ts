@@ -17,7 +17,7 @@ export function getFloatingStyle(colors: Palette) {
   return {
     backgroundColor: colors.surface,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     boxShadow: colors.floatingShadow,
   } satisfies ViewStyle;
 }

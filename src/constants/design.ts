@@ -22,6 +22,7 @@ const DARK_PALETTE = {
   warningTint: '#2B2310',
   dangerTint: '#2E1819',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  floatingBorder: '#34343A',
   /** Lifts a control off the map. Elsewhere a 1 px border separates surfaces. */
   floatingShadow: '0 2px 12px rgba(0, 0, 0, 0.45)',
   map: {
@@ -65,6 +66,7 @@ const LIGHT_PALETTE: Palette = {
   warningTint: '#FDF1DF',
   dangerTint: '#FDEBEB',
   scrim: 'rgba(16, 19, 24, 0.4)',
+  floatingBorder: '#E2E6EE',
   floatingShadow: '0 2px 12px rgba(16, 19, 24, 0.12)',
   map: {
     land: '#EDEFF3',

@@ -29,11 +29,11 @@ describe.each([
   ['approximate', 'Your location is only approximate'],
   ['servicesOff', 'Location is off on this phone'],
 ])('with location %s', (access, expectedTitle) => {
-  it('explains why "Go" is disabled', async () => {
+  it('explains why there is no guidance', async () => {
     await renderWithAccess(access);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Go' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Go' })).toBeNull();
   });
 
   it('opens Settings from "Enable location"', async () => {

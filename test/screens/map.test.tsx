@@ -121,6 +121,16 @@ describe('route distances', () => {
     expect(getRequestedIds(server)).toHaveLength(2);
   });
 
+  it('are kept offline', async () => {
+    const device = await createDevice();
+    device.server.distances = { 'spot-1': 640 };
+    await launchApp(device);
+
+    await applyChange(() => device.setOnline(false));
+
+    expect(screen.getByText('Standard · 640 m')).toBeOnTheScreen();
+  });
+
   it('send the position and none of the rest of the fix', async () => {
     const { server } = await renderApp();
 

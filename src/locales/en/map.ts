@@ -34,20 +34,20 @@ export const map = {
     },
     feedError: {
       title: 'Can’t load availability',
-      message: 'Créneau isn’t answering. We’ll keep trying, so there’s nothing to do.',
+      message: 'Créneau isn’t answering. The app keeps trying by itself.',
     },
     outsideCoverage: { title: 'Heading to Batignolles?' },
     locationDenied: {
       title: 'Créneau can’t see where you are',
-      message: 'Allow location to be guided to a spot, or look around an address.',
+      message: 'Allow location to be guided to a spot, or search an address above.',
     },
     locationApproximate: {
       title: 'Your location is only approximate',
-      message: 'Turn on precise location to be guided to a spot, or look around an address.',
+      message: 'Turn on precise location to be guided to a spot, or search an address above.',
     },
     locationServicesOff: {
       title: 'Location is off on this phone',
-      message: 'Turn it on to be guided to a spot, or look around an address.',
+      message: 'Turn it on to be guided to a spot, or search an address above.',
     },
     noSuchType: 'There are no spots of the selected types within 800 m.',
     noneLargeEnough: 'The spots within 800 m are too small for your vehicle.',

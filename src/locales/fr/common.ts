@@ -7,11 +7,11 @@ export const common: typeof english = {
   openSettings: 'Ouvrir les réglages',
   enableLocation: 'Activer la localisation',
   saveFailed: 'Modification non enregistrée. Vérifiez le stockage du téléphone, puis réessayez.',
-  offline: 'Hors ligne — disponibilités non actualisées',
+  offline: 'Hors ligne — données non actualisées',
   staleData: 'Données peut-être périmées',
   outsideCoverage: 'Pas encore disponible ici',
   coverageStatement:
-    'Créneau couvre le quartier des Batignolles, dans le 17e arrondissement de Paris. D’autres quartiers suivront.',
+    'Créneau couvre le quartier des Batignolles, à Paris 17e. D’autres quartiers suivront.',
   meters: '{{value, number}} m',
   kilometers: '{{value, number}} km',
   minutes: '{{value, number}} min',

@@ -41,15 +41,15 @@ export const map: typeof english = {
     outsideCoverage: { title: 'Vous allez aux Batignolles ?' },
     locationDenied: {
       title: 'Créneau ignore où vous êtes',
-      message: 'Autorisez la localisation pour le guidage, ou cherchez autour d’une adresse.',
+      message: 'Autorisez la localisation pour le guidage, ou cherchez une adresse.',
     },
     locationApproximate: {
       title: 'Votre position est approximative',
-      message: 'Activez la position exacte pour le guidage, ou cherchez autour d’une adresse.',
+      message: 'Activez la position exacte pour le guidage, ou cherchez une adresse.',
     },
     locationServicesOff: {
       title: 'La localisation est désactivée',
-      message: 'Activez-la sur ce téléphone pour le guidage, ou cherchez autour d’une adresse.',
+      message: 'Activez-la sur ce téléphone pour le guidage, ou cherchez une adresse.',
     },
     noSuchType: 'Aucune place des types choisis à moins de 800 m.',
     noneLargeEnough: 'Les places à moins de 800 m sont trop petites pour votre véhicule.',

@@ -36,7 +36,7 @@ export const spots: typeof english = {
     maxSize: 'Gabarit maximal',
     lastUpdate: 'Mise à jour',
     numbers: { odd: 'Impair', even: 'Pair' },
-    arrival: { left: 'Sur votre gauche', right: 'Sur votre droite' },
+    arrival: { left: 'À votre gauche', right: 'À votre droite' },
     justTaken: 'Cette place vient d’être prise. Revenez en arrière pour en choisir une autre.',
     permitNote:
       'Créneau ne peut pas vérifier vos droits. Ne vous garez ici qu’avec une carte valide et visible.',

@@ -13,6 +13,7 @@ import { MapSheet, type SheetLayoutProps } from './map-sheet';
 import { NoticePanel } from './notice-panel';
 import { SuggestionList } from './suggestion-list';
 import type { MapState } from '../hooks/use-map-state';
+import { useNoticeContent } from '../hooks/use-notice-content';
 import { getSheetNotice } from '../lib/sheet-notice';
 
 interface SuggestionSheetProps extends SheetLayoutProps {
@@ -26,7 +27,7 @@ function getTitleKey({ feed, anchor, destination }: MapState) {
   return feed && !anchor ? 'map.locating' : 'map.nearDriver';
 }
 
-/** The suggestions, or the reason why there are none, over "Go". */
+/** The suggestions over "Go", or the reason why there are none over its remedy. */
 export function SuggestionSheet({
   state,
   onSelectSpot,
@@ -35,7 +36,8 @@ export function SuggestionSheet({
 }: SuggestionSheetProps) {
   const { t } = useTranslation();
   const startGuidance = useStartGuidance();
-  const notice = getSheetNotice(state, usePreferences());
+  const preferences = usePreferences();
+  const notice = useNoticeContent(getSheetNotice(state, preferences));
   const bestSpot = state.suggestions?.[0]?.spot;
 
   const controls = (
@@ -50,21 +52,23 @@ export function SuggestionSheet({
       />
     </View>
   );
-  const footer = (
+  const footer = notice?.action ? (
+    <Button {...notice.action} size="driving" style={styles.mainButton} />
+  ) : (
     <Button
       label={t('map.go')}
       icon="navigate"
       size="driving"
       disabled={!state.canGuide || !bestSpot}
       onPress={() => bestSpot && startGuidance(bestSpot.id)}
-      style={styles.goButton}
+      style={styles.mainButton}
     />
   );
 
   return (
     <MapSheet {...layoutProps} controls={controls} footer={footer}>
       {notice ? (
-        <NoticePanel notice={notice} />
+        <NoticePanel {...notice} />
       ) : (
         <>
           <LocationBanner />
@@ -90,5 +94,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  goButton: { flex: 1 },
+  mainButton: { flex: 1 },
 });

@@ -59,8 +59,10 @@ export function useRouteDistances({
     staleTime: Infinity,
   });
 
+  // Online, an outdated table is replaced within a poll; offline, it only holds near its origin.
+  const usableTable = isOnline ? table : plan?.baseTable;
   return {
-    measurement: origin && { origin, distances: isOnline && table ? table.distances : {} },
+    measurement: origin && { origin, distances: usableTable?.distances ?? {} },
     isPending: isRequestNeeded && table === null,
   };
 }

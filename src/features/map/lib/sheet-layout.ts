@@ -3,7 +3,7 @@ export const SHEET_HANDLE_HEIGHT = 24;
 /** The handle and the title. All heights are in points. */
 const COLLAPSED_HEIGHT = 64;
 /** The title and the first card. */
-const MIN_RESTING_HEIGHT = 140;
+const MIN_RESTING_HEIGHT = 148;
 /** The share of the container in which the map stays visible while the sheet rests. */
 const MIN_MAP_SHARE = 0.26;
 
