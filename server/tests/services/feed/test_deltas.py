@@ -5,10 +5,9 @@ from contextlib import ExitStack
 
 import hypothesis
 from hypothesis import strategies as st
-from hypothesis.stateful import RuleBasedStateMachine, rule, run_state_machine_as_test
+from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
 
 from creneau import main
-from creneau.enums import SpotStatus
 from creneau.jobs import fetch_feed
 from tests.support.api import get_feed_content, run_app, run_fetch, run_refresh
 from tests.support.builders import build_segment, build_snapshot, build_spot, build_timestamp
@@ -18,10 +17,12 @@ from tests.support.upstream import UpstreamResponse
 SEGMENT_IDS = ("seg-0", "seg-1")
 # Short, so that missed polls often exhaust it.
 HISTORY_LENGTH = 4
+# One client for each recent cursor: some have missed no poll, and some more than the history.
+CLIENT_COUNT = HISTORY_LENGTH + 1
 
 spot_indexes = st.integers(0, 3)
 worker_indexes = st.integers(0, 1)
-statuses = st.sampled_from([*SpotStatus, "invalid"])
+statuses = st.sampled_from(["taken", "free", "unknown", "invalid"])
 
 
 def apply_response(cached_feed, response):
@@ -36,7 +37,7 @@ def apply_response(cached_feed, response):
 
 
 class FeedMachine(RuleBasedStateMachine):
-    """Two workers, either of which may lag or restart, and a client that polls either."""
+    """Two workers, either of which may lag or restart, and clients that poll either."""
 
     def __init__(self, settings, upstream, response_counts):
         super().__init__()
@@ -49,7 +50,8 @@ class FeedMachine(RuleBasedStateMachine):
         self.publish_snapshot()
         self.stacks = [ExitStack(), ExitStack()]
         self.workers = [stack.enter_context(run_app(settings)) for stack in self.stacks]
-        self.cached_feed = apply_response(None, get_feed_content(self.workers[0]))
+        # What a client would hold, by the cursor of its last poll.
+        self.cached_feeds = {}
 
     def build_indexed_spot(self, index, **overrides):
         timestamp = build_timestamp(self.elapsed_seconds)
@@ -66,7 +68,9 @@ class FeedMachine(RuleBasedStateMachine):
         for worker in self.workers:
             run_fetch(worker)
 
-    @rule(steps=st.lists(st.dictionaries(spot_indexes, statuses), min_size=1, max_size=3))
+    @rule(
+        steps=st.lists(st.dictionaries(spot_indexes, statuses, min_size=1), min_size=1, max_size=3)
+    )
     def change_statuses(self, steps):
         for changes in steps:
             for index in changes.keys() & self.spots.keys():
@@ -98,22 +102,27 @@ class FeedMachine(RuleBasedStateMachine):
         self.stacks[index].close()
         self.workers[index] = self.stacks[index].enter_context(run_app(self.settings))
 
-    @rule(index=worker_indexes, is_refreshed=st.booleans())
-    def poll_worker(self, index, is_refreshed):
-        worker = self.workers[index]
-        if is_refreshed:
+    @rule()
+    def refresh_workers(self):
+        for worker in self.workers:
             run_refresh(worker)
-        response = worker.get("/feed", params={"since": self.cached_feed["cursor"]}).json()
-        self.cached_feed = apply_response(self.cached_feed, response)
-        self.response_counts[response["responseType"], bool(response["spots"])] += 1
 
-        assert self.cached_feed == apply_response(None, get_feed_content(worker))
+        assert get_feed_content(self.workers[0]) == get_feed_content(self.workers[1])
+
+    @invariant()
+    def check_every_client(self):
+        for worker in self.workers:
+            expected = apply_response(None, get_feed_content(worker))
+            self.cached_feeds[expected["cursor"]] = expected
+            for cursor in sorted(self.cached_feeds)[-CLIENT_COUNT:]:
+                response = worker.get("/feed", params={"since": cursor}).json()
+                self.response_counts[response["responseType"], bool(response["spots"])] += 1
+
+                assert apply_response(self.cached_feeds[cursor], response) == expected
 
     def teardown(self):
-        with self.stacks[0], self.stacks[1]:
-            for index in (0, 1):
-                self.poll_worker(index, is_refreshed=True)
-            assert get_feed_content(self.workers[0]) == get_feed_content(self.workers[1])
+        for stack in self.stacks:
+            stack.close()
 
 
 def test_a_client_that_applies_deltas_holds_the_full_feed(settings, upstream, monkeypatch):
@@ -124,7 +133,7 @@ def test_a_client_that_applies_deltas_holds_the_full_feed(settings, upstream, mo
     run_state_machine_as_test(
         lambda: FeedMachine(settings, upstream, response_counts),
         settings=hypothesis.settings(
-            max_examples=25,
+            max_examples=12,
             stateful_step_count=15,
             derandomize=True,
             deadline=None,
