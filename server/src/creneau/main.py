@@ -74,8 +74,8 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.include_router(feed.router)
-    app.include_router(routing.router)
     app.include_router(geocoding.router)
+    app.include_router(routing.router)
     app.include_router(analytics.router)
     app.include_router(health.router)
     return app

@@ -1,13 +1,16 @@
 import gzip
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 from typer.testing import CliRunner
 
 from creneau.cli import app
 from creneau.database import begin_transaction
 from creneau.models.address import Address
+from creneau.repositories.addresses import replace_addresses
 from tests.support.addresses import build_address, build_csv, build_csv_row, store_addresses
+from tests.support.process import wait_until
 
 VALID_CONTENT = build_csv(build_csv_row(numero=1), build_csv_row(numero=2)).encode()
 
@@ -96,3 +99,16 @@ def test_an_interrupted_write_changes_nothing(database_url):
         store_addresses(database_url, generate_addresses())
 
     assert list_stored_numbers(database_url) == [99]
+
+
+def test_the_later_of_two_concurrent_imports_replaces_the_earlier(database_url):
+    is_blocking_another_session = text(
+        "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+
+    with ThreadPoolExecutor() as executor, begin_transaction(database_url) as connection:
+        replace_addresses(connection, [build_address(number=1)])
+        executor.submit(store_addresses, database_url, [build_address(number=2)])
+        wait_until(lambda: connection.scalar(is_blocking_another_session))
+
+    assert list_stored_numbers(database_url) == [2]

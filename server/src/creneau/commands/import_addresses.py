@@ -24,7 +24,7 @@ def import_addresses(
     ],
 ) -> None:
     """Replace all addresses with those of FILE. Running servers load them within seconds."""
-    with exit_on_error(AddressFileError):
+    with exit_on_error(AddressFileError, OSError):
         settings = load_settings(DatabaseSettings)
         with (
             begin_transaction(settings.database_url) as connection,

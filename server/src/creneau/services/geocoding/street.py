@@ -12,6 +12,7 @@ _SUFFIX_RANKS = {suffix: rank for rank, suffix in enumerate(("", *SPELLED_SUFFIX
 
 # A city has only a few thousand distinct house numbers, so its streets share the instances.
 _get_shared_house_number = cache(HouseNumber)
+_get_number = attrgetter("number")
 
 
 def _get_sort_key(address: AddressRecord) -> tuple[int, int, str]:
@@ -60,6 +61,5 @@ def _get_range[Item: (AddressRecord, HouseNumber)](
     items: Sequence[Item], number: int
 ) -> Sequence[Item]:
     """Return those of `items`, which are sorted by number, that have `number`."""
-    get_number = attrgetter("number")
-    start_index = bisect_left(items, number, key=get_number)
-    return items[start_index : bisect_left(items, number + 1, lo=start_index, key=get_number)]
+    start_index = bisect_left(items, number, key=_get_number)
+    return items[start_index : bisect_left(items, number + 1, lo=start_index, key=_get_number)]
