@@ -2,13 +2,13 @@ from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import pytest
-from sqlalchemy import insert
+from sqlalchemy import insert, text
 from typer.testing import CliRunner
 
 from creneau.cli import app
 from creneau.database import begin_transaction, check_schema
 from creneau.models.analytics import DailyEventCount
-from tests.support.database import create_empty_database
+from tests.support.database import create_empty_database, create_migrated_database
 from tests.support.process import find_free_port
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
@@ -35,6 +35,17 @@ def test_migrate_needs_only_the_database_and_can_be_repeated(empty_database_url)
     assert [result.exit_code for result in results] == [0, 0]
     with begin_transaction(empty_database_url) as connection:
         check_schema(connection)
+
+
+def test_migrate_names_a_revision_that_this_release_does_not_know():
+    with create_migrated_database() as database_url:
+        with begin_transaction(database_url) as connection:
+            connection.execute(text("UPDATE alembic_version SET version_num = '9999'"))
+
+        result = run_command({"DATABASE_URL": database_url}, "migrate")
+
+    assert result.exit_code == 1
+    assert "9999" in result.stderr
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "FEED_URL", "GRAPH_DIRECTORY"])
