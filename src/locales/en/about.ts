@@ -31,7 +31,7 @@ export const about = {
   analytics: {
     title: 'Analytics',
     label: 'Anonymous usage analytics',
-    on: 'On. Thank you for helping improve Créneau.',
+    on: 'On. Thank you for your help.',
     off: 'Off. No usage event is sent.',
     footnote:
       'Only the name of an action is sent, such as “guidance started”, and added to a daily count. It carries no location and no identifier.',

@@ -33,7 +33,7 @@ export const about: typeof english = {
   analytics: {
     title: 'Statistiques',
     label: 'Statistiques d’usage anonymes',
-    on: 'Activées. Merci de nous aider à améliorer Créneau.',
+    on: 'Activées. Merci de votre aide.',
     off: 'Désactivées. Aucune statistique n’est envoyée.',
     footnote:
       'Seul le nom d’une action est envoyé, par exemple « guidage lancé », puis ajouté à un total quotidien. Sans position ni identifiant.',

@@ -25,6 +25,7 @@ export function AlertsStep({ answers, onAlertsChange }: AlertsStepProps) {
   return (
     <QuestionStep
       illustration={<AlertIllustration />}
+      scrollsOnGrowth
       title={t('onboarding.alerts.title')}
       message={t('onboarding.alerts.message')}
       action={{ label: t('onboarding.finish'), disabled: isPending, onPress: saveAnswers }}

@@ -48,6 +48,7 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
   return (
     <QuestionStep
       illustration={<LocationIllustration />}
+      scrollsOnGrowth
       title={t('onboarding.location.title')}
       message={t('onboarding.location.message')}
       action={{

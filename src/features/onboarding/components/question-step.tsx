@@ -16,6 +16,8 @@ interface QuestionStepProps extends StepHeadingProps {
   illustration: ReactNode;
   /** Keeps the illustration on a short screen too. */
   isIllustrationRequired?: boolean;
+  /** Scrolls to the end when the answer grows, as it does to explain a refused permission. */
+  scrollsOnGrowth?: boolean;
   action: { label: string; disabled?: boolean; onPress: () => void };
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function QuestionStep({
   message,
   illustration,
   isIllustrationRequired = false,
+  scrollsOnGrowth = false,
   action,
   children,
 }: QuestionStepProps) {
@@ -37,9 +40,8 @@ export function QuestionStep({
   // The steps share one route, so the navigator announces no screen change.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
-  /** A refused permission adds an explanation below the answer, possibly out of view. */
-  function revealAddedContent(answerHeight: number) {
-    if (answerHeight > answerHeightRef.current) {
+  function handleAnswerLayout(answerHeight: number) {
+    if (scrollsOnGrowth && answerHeight > answerHeightRef.current) {
       scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
     answerHeightRef.current = answerHeight;
@@ -55,7 +57,7 @@ export function QuestionStep({
         <FadeIn
           index={1}
           style={styles.answer}
-          onLayout={({ nativeEvent }) => revealAddedContent(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => handleAnswerLayout(nativeEvent.layout.height)}
         >
           {children}
         </FadeIn>

@@ -49,7 +49,7 @@ function ParkingMeter() {
   return (
     <G transform={`translate(128 ${GROUND_Y + 6})`}>
       <Rect x={-12} y={-30} width={24} height={30} fill={colors.glass} />
-      <Rect x={-17} y={-84} width={34} height={60} rx={7} fill={colors.parkedCar} />
+      <Rect x={-17} y={-84} width={34} height={60} rx={7} fill={colors.meter} />
       <Path d="M-18-88l36-6" stroke={colors.glass} strokeWidth={5} />
       <Rect x={-11} y={-75} width={22} height={14} rx={2} fill={colors.successTint} />
       <Path d="M-6-68H6" stroke={colors.success} strokeWidth={2.5} />

@@ -10,7 +10,7 @@ export function VehicleIllustration({ size }: { size: VehicleSize | null }) {
   return (
     <Scene>
       <StreetBackdrop groundY={20} />
-      <G transform="translate(0 54) scale(1.08)">
+      <G transform="translate(0 54) scale(1.05)">
         <VehicleDrawing size={size} />
       </G>
     </Scene>
