@@ -8,13 +8,13 @@ import { IndicativeNotice } from '@/features/spots/components/indicative-notice'
 import { useFormat } from '@/hooks/use-format';
 import { joinStyles } from '@/lib/join-styles';
 
-import { getTargetSide, NOW_METERS, type Directions } from '../lib/directions';
-import { formatArrivalTitle } from '../lib/sentences';
-import type { GuidanceSession } from '../lib/session';
 import { Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { StreetDrawing } from './street-drawing';
 import { TargetBadges } from './target-badges';
+import { getTargetSide, NOW_METERS, type Directions } from '../lib/directions';
+import { formatArrivalTitle } from '../lib/sentences';
+import type { GuidanceSession } from '../lib/session';
 
 /** On a narrower screen, display type would leave no room for the drawing or the map. */
 const MIN_REGULAR_WIDTH = 375;

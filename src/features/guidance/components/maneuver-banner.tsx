@@ -7,6 +7,7 @@ import { RADIUS, SPACING, type Palette } from '@/constants/design';
 import { useFormat } from '@/hooks/use-format';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
+import { BearingArrow, ManeuverArrow } from './maneuver-arrow';
 import {
   NOW_METERS,
   type Directions,
@@ -14,7 +15,6 @@ import {
   type StraightLineDirections,
 } from '../lib/directions';
 import { formatAction, formatInstruction, toClause } from '../lib/sentences';
-import { BearingArrow, ManeuverArrow } from './maneuver-arrow';
 
 const ARROW_SIZE = 60;
 

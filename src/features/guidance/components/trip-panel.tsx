@@ -8,13 +8,13 @@ import { SPACING, TYPOGRAPHY } from '@/constants/design';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 
-import type { Directions, RouteDirections } from '../lib/directions';
-import type { GuidanceSession } from '../lib/session';
-import { canPark } from '../lib/session-reducer';
 import { MuteButton } from './mute-button';
 import { Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { TargetBadges } from './target-badges';
+import type { Directions, RouteDirections } from '../lib/directions';
+import type { GuidanceSession } from '../lib/session';
+import { canPark } from '../lib/session-reducer';
 
 /** The arrival time is shown to the minute. */
 const CLOCK_INTERVAL_MS = 5_000;

@@ -16,11 +16,9 @@ import { dispatchSessionEvent, useGuidanceStore } from '../store';
 const DISTANCES_TIMEOUT_MS = 1_500;
 
 async function measureLeg(api: Api, request: DistancesRequest): Promise<LegDistances> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), DISTANCES_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(DISTANCES_TIMEOUT_MS);
   // A spot without an entry is measured by the straight line.
-  const distances = await api.fetchDistances(request, controller.signal).catch(() => ({}));
-  clearTimeout(timer);
+  const distances = await api.fetchDistances(request, signal).catch(() => ({}));
   return { origin: request.origin, distances };
 }
 

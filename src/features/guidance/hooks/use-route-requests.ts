@@ -41,10 +41,7 @@ export function useRouteRequests(session: GuidanceSession): void {
     queryFn: ({ signal }) => requestRoute(api, signal),
     // Unsubscribing aborts the request in flight and cancels a pending retry.
     subscribed: needsRoute && hasFix && isForeground,
-    // Offline the request must fail rather than wait, so that the straight-line arrow appears.
-    networkMode: 'always',
     retry: true,
     retryDelay: ROUTE_RETRY_DELAY_MS,
-    gcTime: 0,
   });
 }

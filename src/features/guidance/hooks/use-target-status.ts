@@ -35,8 +35,6 @@ export function useTargetStatus(spotId: string): TargetStatus {
     queryFn: ({ signal }) => fetchSpotOrNull(api, spotId, signal),
     subscribed: isForeground && isOnline,
     refetchInterval: TARGET_POLL_INTERVAL_MS,
-    // The next poll is the retry.
-    retry: false,
   });
 
   const targetStatus: TargetStatus = feed

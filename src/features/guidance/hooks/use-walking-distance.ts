@@ -17,8 +17,6 @@ export function useWalkingDistanceMeters({ spot, destination }: ParkingSummary):
             signal,
           )
       : skipToken,
-    // The key names the parked spot, which must not outlive the screen.
-    gcTime: 0,
   });
 
   return destination && (distances?.[spot.id] ?? getDistanceMeters(spot, destination));

@@ -1,18 +1,22 @@
 import type { PositionFix } from '@/services/types';
 
-import type { MeasuredRoute, RouteMatch } from './route-progress';
+import type { MeasuredRoute } from './measured-route';
+import type { RouteMatch } from './route-progress';
 
 /** A less accurate fix cannot tell a street from the next one. */
 const MAX_ACCURATE_FIX_METERS = 30;
 
-/** Over four times the GPS error in a street lined with buildings, which is about 8 m. */
-const OFF_ROUTE_METERS = 35;
+/** Four times the GPS error in a street lined with buildings, which is about 8 m. */
+const OFF_ROUTE_METERS = 32;
+
+/** Straight on past a turn, the heading still agrees with the route, but only for that corner. */
+const MISSED_TURN_METERS = 22;
 
 /** A smaller distance is enough when the car also points away from the route. */
 const DIVERGING_METERS = 15;
 
-/** Three times the error of a GPS heading. */
-const DIVERGING_DEGREES = 30;
+/** Well above the error of a GPS heading, which is about 10 degrees. */
+const DIVERGING_DEGREES = 25;
 
 /** A driver pulls past the spot and reverses in, so the route's end tolerates more. */
 export const PASSED_TARGET_METERS = 40;
@@ -34,7 +38,8 @@ export function isAlignedWithRoute({ headingErrorDegrees }: RouteMatch): boolean
 function getToleranceMeters(route: MeasuredRoute, match: RouteMatch): number {
   if (match.offsetMeters >= route.lengthMeters) return PASSED_TARGET_METERS;
   const isDiverging = match.headingErrorDegrees !== null && !isAlignedWithRoute(match);
-  return isDiverging ? DIVERGING_METERS : OFF_ROUTE_METERS;
+  if (isDiverging) return DIVERGING_METERS;
+  return match.isBeyondEdge ? MISSED_TURN_METERS : OFF_ROUTE_METERS;
 }
 
 /** Classifies one fix. Whether a run of them warrants a new route is the session's decision. */

@@ -2,7 +2,7 @@ import type { RelativeSide } from '@/api/types';
 import { getBearingDegrees, getDistanceMeters } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
 
-import { getRemainingSteps, type RouteStep } from './route-progress';
+import { getRemainingSteps, type RouteStep } from './measured-route';
 import { getFollowedTracking, getRemainingMeters, type GuidanceSession } from './session';
 
 /** A step this soon after the next one, about five seconds in town, is shown together with it. */
@@ -45,7 +45,7 @@ function getRouteDirections(session: GuidanceSession): RouteDirections | null {
   return {
     type: 'route',
     nextStep,
-    nextStepMeters: nextStep.offsetMeters - progress.offsetMeters,
+    nextStepMeters: Math.max(0, nextStep.offsetMeters - progress.offsetMeters),
     followingStep: isSecondStepClose ? secondStep : null,
     remainingMeters,
     remainingSeconds:

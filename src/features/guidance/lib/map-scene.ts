@@ -1,6 +1,6 @@
 import type { MapViewProps, PositionFix } from '@/services/types';
 
-import { getRemainingPath } from './route-progress';
+import { getRemainingPath } from './measured-route';
 import { getFollowedTracking, type GuidanceSession } from './session';
 
 /** The camera shows the next two junctions, then closes in on the bay. */

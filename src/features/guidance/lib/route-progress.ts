@@ -1,16 +1,9 @@
-import type { Maneuver, RelativeSide, Route } from '@/api/types';
 import { getReliableHeadingDegrees } from '@/features/location/lib/position-fix';
-import { getAngleDifferenceDegrees, type Coordinates, type LatLng } from '@/lib/geometry';
+import { getAngleDifferenceDegrees } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
 
-import {
-  buildEdges,
-  findMinimum,
-  getEdgeLengthMeters,
-  getPositionOnEdge,
-  projectOntoEdges,
-  type Edge,
-} from './polyline';
+import { getRemainingSteps, type MeasuredRoute, type Turn } from './measured-route';
+import { findMinimum, projectOntoEdges, type Edge } from './polyline';
 
 /** Progress never decreases, so noise leaves it ahead of the car by up to this distance. */
 const LOOK_BEHIND_METERS = 25;
@@ -27,23 +20,14 @@ const MAX_SPEED_METERS_PER_SECOND = 25;
  */
 const HEADING_COST_METERS_PER_DEGREE = 0.3;
 
-/** For a car too slow to have a heading, a smaller advance can be GPS jitter. */
-const MAX_JITTER_METERS = 30;
+/** GPS noise rarely moves a fix this far, so a larger advance needs no other evidence. */
+const MAX_JITTER_METERS = 40;
 
 /** A stopped car's reported speed fluctuates below this. */
 const MIN_MOVING_SPEED_METERS_PER_SECOND = 1;
 
-export interface RouteStep extends Maneuver {
-  offsetMeters: number;
-}
-
-export interface MeasuredRoute {
-  edges: Edge[];
-  steps: RouteStep[];
-  lengthMeters: number;
-  durationSeconds: number;
-  arrivalSide: RelativeSide | null;
-}
+/** Progress can advance faster than the reported speed, so that it recovers from a lag. */
+const CATCH_UP_FACTOR = 1.3;
 
 export interface RouteProgress {
   offsetMeters: number;
@@ -56,36 +40,25 @@ export interface RouteMatch {
   distanceMeters: number;
   /** Angle between the car's heading and the route; null without a reliable heading. */
   headingErrorDegrees: number | null;
+  /** The fix lies beyond the end of its edge, as when the car drives straight past a turn. */
+  isBeyondEdge: boolean;
 }
 
-export function measureRoute(route: Route, arrivalSide: RelativeSide | null): MeasuredRoute {
-  const edges = buildEdges(route.polyline);
-  const lengthMeters = edges.at(-1)?.endOffsetMeters ?? 0;
-  return {
-    // A repeated vertex has no bearing. A route that starts at the spot has nothing else.
-    edges: lengthMeters === 0 ? edges : edges.filter((edge) => getEdgeLengthMeters(edge) > 0),
-    steps: route.maneuvers.map((maneuver) => ({
-      ...maneuver,
-      offsetMeters: edges[maneuver.polylineIndex]?.startOffsetMeters ?? lengthMeters,
-    })),
-    lengthMeters,
-    durationSeconds: route.durationSeconds,
-    arrivalSide,
-  };
-}
-
+/** Fixes are measured a second apart, even when a phone stamps several of them in a burst. */
 function getElapsedSeconds(progress: RouteProgress, fix: PositionFix): number {
-  return Math.max(0, fix.timestampMs - progress.timestampMs) / 1000;
+  return Math.max(1000, fix.timestampMs - progress.timestampMs) / 1000;
 }
 
 /**
  * Matches `fix` to the part of the route that the car can have reached since `progress`. A later
  * part that passes nearby, as on a loop around the block, is outside that range.
+ * `lastHeadingDegrees` keeps a stopped car on its own side of a divided boulevard.
  */
 export function matchFix(
   route: MeasuredRoute,
   progress: RouteProgress,
   fix: PositionFix,
+  lastHeadingDegrees: number | null,
 ): RouteMatch | undefined {
   const elapsedSeconds = getElapsedSeconds(progress, fix);
   const range = {
@@ -93,68 +66,67 @@ export function matchFix(
     toMeters:
       progress.offsetMeters + LOOK_AHEAD_METERS + MAX_SPEED_METERS_PER_SECOND * elapsedSeconds,
   };
-  const headingDegrees = getReliableHeadingDegrees(fix);
+  const getHeadingError = (edge: Edge, degrees: number | null) =>
+    degrees === null ? null : getAngleDifferenceDegrees(degrees, edge.bearingDegrees);
 
-  const matches = projectOntoEdges(fix, route.edges, range).map(({ edge, ...projection }) => ({
-    ...projection,
-    headingErrorDegrees:
-      headingDegrees === null
-        ? null
-        : getAngleDifferenceDegrees(headingDegrees, edge.bearingDegrees),
-  }));
-  return findMinimum(
-    matches,
-    (match) =>
-      match.distanceMeters + HEADING_COST_METERS_PER_DEGREE * (match.headingErrorDegrees ?? 0),
+  const projection = findMinimum(
+    projectOntoEdges(fix, route.edges, range),
+    ({ edge, distanceMeters }) =>
+      distanceMeters +
+      HEADING_COST_METERS_PER_DEGREE * (getHeadingError(edge, lastHeadingDegrees) ?? 0),
+  );
+  if (!projection) return undefined;
+
+  const { edge, offsetMeters, distanceMeters } = projection;
+  return {
+    offsetMeters,
+    distanceMeters,
+    headingErrorDegrees: getHeadingError(edge, getReliableHeadingDegrees(fix)),
+    isBeyondEdge: offsetMeters === edge.endOffsetMeters,
+  };
+}
+
+function hasTurned({ entryDegrees, exitDegrees }: Turn, fix: PositionFix): boolean {
+  const headingDegrees = getReliableHeadingDegrees(fix);
+  return (
+    headingDegrees !== null &&
+    getAngleDifferenceDegrees(headingDegrees, exitDegrees) <
+      getAngleDifferenceDegrees(headingDegrees, entryDegrees)
   );
 }
 
-/** Returns the progress after a fix that is on the route. It never moves backwards. */
+/** Returns the offsets that the car cannot have passed, going by its speed and heading. */
+function getOffsetLimits(
+  route: MeasuredRoute,
+  progress: RouteProgress,
+  fix: PositionFix,
+): number[] {
+  const turnOffsets = getRemainingSteps(route, progress.offsetMeters)
+    .filter(({ turn }) => turn && !hasTurned(turn, fix))
+    .map((step) => step.offsetMeters);
+
+  const speed = fix.speedMetersPerSecond;
+  if (speed === null) return turnOffsets;
+  const travelledMeters =
+    speed < MIN_MOVING_SPEED_METERS_PER_SECOND ? 0 : speed * getElapsedSeconds(progress, fix);
+  return [...turnOffsets, progress.offsetMeters + CATCH_UP_FACTOR * travelledMeters];
+}
+
+/**
+ * Returns the progress after a fix that is on the route. It never moves backwards, and noise does
+ * not carry it past a turn that the car has yet to make.
+ */
 export function advanceProgress(
+  route: MeasuredRoute,
   progress: RouteProgress,
   match: RouteMatch,
   fix: PositionFix,
 ): RouteProgress {
-  let offsetMeters = Math.max(progress.offsetMeters, match.offsetMeters);
-
-  // Jitter must not carry a waiting car past its turn, so a slow car advances by its speed only.
-  if (
-    match.headingErrorDegrees === null &&
-    offsetMeters - progress.offsetMeters <= MAX_JITTER_METERS
-  ) {
-    const speed = fix.speedMetersPerSecond ?? 0;
-    const isMoving = speed >= MIN_MOVING_SPEED_METERS_PER_SECOND;
-    const travelledMeters = isMoving ? speed * getElapsedSeconds(progress, fix) : 0;
-    offsetMeters = Math.min(offsetMeters, progress.offsetMeters + travelledMeters);
-  }
-  return { offsetMeters, timestampMs: fix.timestampMs };
-}
-
-/** Returns the steps ahead of `offsetMeters`. The last step, the arrival, is never passed. */
-export function getRemainingSteps(route: MeasuredRoute, offsetMeters: number): RouteStep[] {
-  return route.steps.filter(
-    (step) =>
-      step.type === 'arrive' || (step.type !== 'depart' && step.offsetMeters >= offsetMeters),
+  const limits = getOffsetLimits(route, progress, fix).filter(
+    (limitMeters) => match.offsetMeters - limitMeters <= MAX_JITTER_METERS,
   );
-}
-
-export interface RemainingPath {
-  position: LatLng;
-  bearingDegrees: number;
-  polyline: Coordinates[];
-}
-
-/** Returns the route from `offsetMeters` on, or null once the car has reached its end. */
-export function getRemainingPath(route: MeasuredRoute, offsetMeters: number): RemainingPath | null {
-  if (offsetMeters >= route.lengthMeters) return null;
-  const edges = route.edges.filter((edge) => edge.endOffsetMeters >= offsetMeters);
-  const [currentEdge] = edges;
-  if (!currentEdge) return null;
-
-  const position = getPositionOnEdge(currentEdge, offsetMeters);
   return {
-    position,
-    bearingDegrees: currentEdge.bearingDegrees,
-    polyline: [position, ...edges.map((edge) => edge.end)].map(({ lat, lng }) => [lat, lng]),
+    offsetMeters: Math.max(progress.offsetMeters, Math.min(match.offsetMeters, ...limits)),
+    timestampMs: fix.timestampMs,
   };
 }

@@ -2,7 +2,7 @@ import type { Route, SpotStatus } from '@/api/types';
 import type { PositionFix } from '@/services/types';
 
 import { getArrivalSide, getFinalBearingDegrees } from './arrival-side';
-import { measureRoute } from './route-progress';
+import { measureRoute } from './measured-route';
 import {
   getInitialTargetFields,
   isActiveState,

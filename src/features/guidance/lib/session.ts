@@ -3,7 +3,8 @@ import type { Feed } from '@/features/feed/lib/feed';
 import type { LatLng } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
 
-import type { MeasuredRoute, RouteProgress } from './route-progress';
+import type { MeasuredRoute } from './measured-route';
+import type { RouteProgress } from './route-progress';
 
 export type ActiveState = 'routing' | 'arriving' | 'arrived';
 export type SessionState = ActiveState | 'parked' | 'cancelled';

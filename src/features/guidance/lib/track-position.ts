@@ -37,7 +37,8 @@ function shouldReroute({ offRouteFixCount, origin }: RouteTracking, fix: Positio
 
 function followRoute(session: GuidanceSession, fix: PositionFix): GuidanceSession {
   const { tracking } = session;
-  const match = tracking && matchFix(tracking.route, tracking.progress, fix);
+  const match =
+    tracking && matchFix(tracking.route, tracking.progress, fix, session.headingDegrees);
   if (!tracking || !match) return session;
 
   const adherence = getRouteAdherence(tracking.route, match, fix);
@@ -45,7 +46,7 @@ function followRoute(session: GuidanceSession, fix: PositionFix): GuidanceSessio
 
   // Rejoining needs the route's heading: from the other direction, the side would be reversed.
   if (adherence === 'onRoute' && (isFollowing || isAlignedWithRoute(match))) {
-    const progress = advanceProgress(tracking.progress, match, fix);
+    const progress = advanceProgress(tracking.route, tracking.progress, match, fix);
     return {
       ...session,
       routeStatus: 'ready',

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { roundDistanceMeters } from '@/lib/format';
 
 import { getTargetSide, type Directions, type RouteDirections } from './directions';
-import type { RouteStep } from './route-progress';
+import type { RouteStep } from './measured-route';
 import { formatInstruction, formatSpokenArrival, toClause } from './sentences';
 import type { GuidanceSession } from './session';
 
