@@ -18,7 +18,7 @@ from creneau.jobs.scheduler import JobScheduler
 from creneau.logs import configure_logging
 from creneau.middleware.limits import LimitsMiddleware
 from creneau.middleware.no_store import NoStoreMiddleware
-from creneau.routers import analytics, feed, geocoding, health, routing
+from creneau.routers import analytics, feed, geocoding, health, routing, spots
 from creneau.services.feed.store import FeedStore
 from creneau.services.geocoding.store import GeocoderStore
 from creneau.services.routing.service import RoutingService
@@ -76,6 +76,7 @@ def create_api() -> FastAPI:
     app.include_router(feed.router)
     app.include_router(geocoding.router)
     app.include_router(routing.router)
+    app.include_router(spots.router)
     app.include_router(analytics.router)
     app.include_router(health.router)
     return app
