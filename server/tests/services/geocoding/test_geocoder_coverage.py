@@ -112,6 +112,18 @@ def test_a_missing_number_gives_the_nearest_within_the_covered_range(number, exp
     assert search_labels(geocoder, f"{number} rue nollet") == expected_labels
 
 
+def test_a_missing_number_on_a_side_without_numbers_gives_the_opposite_one():
+    geocoder = build_geocoder(build_street("Allée Yvette Guilbert", [2, 8]))
+
+    assert search_labels(geocoder, "7 allee guilbert") == ["8 Allée Yvette Guilbert"]
+
+
+def test_a_side_without_numbers_gives_nothing_along_the_boundary():
+    geocoder = build_geocoder(build_street("Boulevard des Batignolles", [2, 8], lat=48.8801))
+
+    assert search_labels(geocoder, "7 bd des batignolles") == []
+
+
 def test_a_missing_number_in_an_uncovered_stretch_gives_nothing():
     geocoder = build_geocoder(
         build_street("Rue Nollet", [1, 99]), build_street("Rue Nollet", [49], **OUTSIDE)
