@@ -5,6 +5,7 @@ import { isInsideCoverage } from '@/lib/geometry';
 import { expect, test } from './support/fixtures';
 
 const DESKTOP_VIEWPORT = { width: 1200, height: 900 };
+const SPOT_IDS_PER_REQUEST = 1000;
 
 function getPhoneFrame(page: Page) {
   return page.frameLocator('iframe');
@@ -22,6 +23,21 @@ test(
     expect(isInsideCoverage(driver!, coverage!)).toBe(true);
   },
 );
+
+test('a car can reach every spot of the sample', async ({ request, stack }) => {
+  const { spots } = stack.snapshot;
+  const origin = { lat: spots[0]!.lat, lng: spots[0]!.lng };
+  const distancesMeters: (number | null)[] = [];
+
+  for (let index = 0; index < spots.length; index += SPOT_IDS_PER_REQUEST) {
+    const spotIds = spots.slice(index, index + SPOT_IDS_PER_REQUEST).map(({ id }) => id);
+    const data = { origin, travelMode: 'driving', spotIds };
+    const response = await request.post(`${stack.api.url}/distances`, { data });
+    distancesMeters.push(...Object.values<number | null>((await response.json()).distancesMeters));
+  }
+
+  expect(distancesMeters.filter((meters) => meters !== null)).toHaveLength(spots.length);
+});
 
 test.describe('the control panel', () => {
   test.beforeEach(async ({ page, app }) => {

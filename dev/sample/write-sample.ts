@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
@@ -8,6 +8,13 @@ import { buildOsm } from './build-osm';
 import { buildSnapshot } from './build-snapshot';
 
 export type DataFiles = { streetsFile: string; addressesFile: string; feedFile: string };
+
+/** Another stack may be reading `file`, so it is replaced atomically. */
+async function replaceFile(file: string, content: string | Buffer): Promise<void> {
+  const temporaryFile = `${file}.${process.pid}`;
+  await writeFile(temporaryFile, content);
+  await rename(temporaryFile, file);
+}
 
 /** Writes the sample in the formats that the server's import commands read. */
 export async function writeSample(outputDirectory: string): Promise<DataFiles> {
@@ -19,8 +26,8 @@ export async function writeSample(outputDirectory: string): Promise<DataFiles> {
   const addressesCsv = stringify(buildAddresses(), { header: true, delimiter: ';' });
 
   await mkdir(outputDirectory, { recursive: true });
-  await writeFile(files.streetsFile, buildOsm());
-  await writeFile(files.addressesFile, gzipSync(addressesCsv));
-  await writeFile(files.feedFile, JSON.stringify(buildSnapshot()));
+  await replaceFile(files.streetsFile, buildOsm());
+  await replaceFile(files.addressesFile, gzipSync(addressesCsv));
+  await replaceFile(files.feedFile, JSON.stringify(buildSnapshot()));
   return files;
 }

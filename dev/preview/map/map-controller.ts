@@ -119,9 +119,9 @@ export class MapController {
       },
       layers: [
         buildGroundLayers,
+        buildCoverageLayers,
         buildSegmentLayers,
         buildLabelLayers,
-        buildCoverageLayers,
         buildRouteLayers,
       ].flatMap((buildLayers) => buildLayers(this.palette)),
     };

@@ -6,12 +6,14 @@ import type { MapPin } from '@/services/types';
 
 function createImageMarker(image: MapImage, element: HTMLElement, options?: MarkerOptions): Marker {
   const { source, width, height, anchor } = image;
+  // On the web Metro resolves an asset to its 1x file, and serves the sharper ones beside it.
+  const uri = Asset.fromModule(source).uri.replace('.png', '@3x.png');
   Object.assign(element.style, {
     width: `${width}px`,
     height: `${height}px`,
     padding: '0',
     border: 'none',
-    background: `url("${Asset.fromModule(source).uri}") center / contain no-repeat`,
+    background: `url("${uri}") center / contain no-repeat`,
   });
   const offset: [number, number] = [(0.5 - anchor.x) * width, (0.5 - anchor.y) * height];
   return new Marker({ element, offset, ...options });
