@@ -5,13 +5,13 @@ from pydantic import TypeAdapter, ValidationError
 
 from creneau.errors import ApiError, declare_errors
 from creneau.routers.dependencies import get_geocoder_store
+from creneau.routers.direct_route import DirectRoute
 from creneau.schemas.geocoding import AddressSuggestion, SearchText
 
-router = APIRouter(tags=["geocoding"], responses=declare_errors(503))
+router = APIRouter(tags=["geocoding"], responses=declare_errors(503), route_class=DirectRoute)
 
 _SEARCH_TEXT_ADAPTER: TypeAdapter[str] = TypeAdapter(SearchText)
 _SUGGESTIONS_ADAPTER = TypeAdapter(list[AddressSuggestion])
-# Declared by hand, as in /feed: FastAPI takes as long to resolve a parameter as a search takes.
 _Q_PARAMETER = {
     "name": "q",
     "in": "query",
