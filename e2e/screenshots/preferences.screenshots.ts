@@ -28,6 +28,19 @@ test('last spot type', async ({ page, app, saveScreenshots }) => {
   await saveScreenshots('preferences-last-spot-type');
 });
 
+test('above guidance', async ({ page, app, feed, saveScreenshots }) => {
+  const onlySpot = feed.snapshot.spots.find(
+    ({ type, status }) => type === 'standard' && status === 'free',
+  )!;
+  await feed.setSpots([onlySpot]);
+  await app.open({ vehicleSize: 'cityCar' });
+  await page.getByRole('button', { name: 'Go', exact: true }).click();
+  await page.getByRole('button', { name: 'Alternative' }).click();
+  await page.getByRole('button', { name: 'Open Preferences' }).click();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await saveScreenshots('preferences-above-guidance');
+});
+
 test('about', async ({ page, app, saveScreenshots }) => {
   await app.open();
   await page.getByRole('tab', { name: 'About' }).click();

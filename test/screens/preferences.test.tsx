@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Preferences } from '@/features/preferences/lib/preferences';
 import { loadPreferences } from '@/features/preferences/repository';
-import { buildSpot } from '@test/builders';
+import { buildPosition, buildSpot } from '@test/builders';
 import type { FakeDevice } from '@test/fakes/fake-device';
 import {
   applyChange,
@@ -89,6 +89,25 @@ it('shows the units as a value, not a control', async () => {
 
   expect(screen.getByText('Metric (m, km)')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Units|Metric/ })).toBeNull();
+});
+
+describe('the back button', () => {
+  it('is absent from the tab', async () => {
+    await openPreferences();
+
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
+  it('returns to a running guidance session', async () => {
+    await renderApp({ feed: { spots: [buildSpot(buildPosition(400))] } });
+    await pressControl('Go');
+    await pressControl('Alternative');
+    await pressControl('Open Preferences');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Alternative' })).toBeOnTheScreen();
+  });
 });
 
 describe('alerts', () => {

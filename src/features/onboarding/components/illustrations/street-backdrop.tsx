@@ -73,12 +73,12 @@ export function StreetBackdrop({ groundY }: { groundY: number }) {
         </LinearGradient>
       </Defs>
       <Rect x={-180} y={-350} width={360} height={350} fill={`url(#${skyId})`} />
-      <Circle cx={122} cy={-262} r={16} fill={colors.headlight} />
       <Building x={-240} storeyCount={3} />
       <Building x={60} storeyCount={3} />
       <Building x={-90} storeyCount={4} />
       {/* Fades the buildings, so that the foreground stands out. */}
       <Rect x={-180} y={-350} width={360} height={350} fill={`url(#${skyId})`} opacity={0.4} />
+      <Circle cx={122} cy={-262} r={16} fill={colors.headlight} />
       <Rect x={-180} width={360} height={250} fill={colors.asphalt} />
       <Rect x={-180} width={360} height={14} fill={colors.pavement} />
       <Path d="M-160 104H180" stroke={colors.roadLine} strokeWidth={4} strokeDasharray="64 64" />
