@@ -47,9 +47,8 @@ class RoutingService:
         if spot_id not in inventory.spots:
             raise ApiError(404, "spotNotFound", "The inventory has no spot with this id.", "spotId")
         start = self._resolve_origin(origin, heading_degrees, TravelMode.DRIVING, "from")
-        locations = await self._get_spot_index(TravelMode.DRIVING, inventory).locate_spots(
-            [spot_id]
-        )
+        spot_index = self._get_spot_index(TravelMode.DRIVING, inventory)
+        locations = await spot_index.locate_spots([spot_id])
         if spot_id not in locations:
             raise ApiError(404, "routeNotFound", "The spot is not on a drivable street.", "spotId")
         return self._find_route(start, locations[spot_id].waypoint)

@@ -45,8 +45,10 @@ class SpotLocation(NamedTuple):
     references: tuple[Reference, ...]
 
 
-class _Bay(NamedTuple):
-    # It comes first so that bays sort along the street.
+class _Projection(NamedTuple):
+    """A spot projected onto its segment."""
+
+    # It comes first so that projections sort along the street.
     offset_meters: float
     spot_id: str
     waypoint: Waypoint
@@ -60,24 +62,25 @@ def locate_for_driving(
     The spot's own coordinates would not do: near a corner they can be closer to the cross street.
     """
     forward, backward = CenterLine(segment.geometry), CenterLine(segment.geometry[::-1])
-    bays_by_lane: dict[CenterLine, list[_Bay]] = {forward: [], backward: []}
+    is_even_on_right = segment.even_number_side is RelativeSide.RIGHT
+    right_side = NumberSide.EVEN if is_even_on_right else NumberSide.ODD
+    projections_by_lane: dict[CenterLine, list[_Projection]] = {forward: [], backward: []}
     for spot in spots:
-        is_right = (spot.side is NumberSide.EVEN) == (
-            segment.even_number_side is RelativeSide.RIGHT
+        near_lane, far_lane = (
+            (forward, backward) if spot.side is right_side else (backward, forward)
         )
-        near_lane, far_lane = (forward, backward) if is_right else (backward, forward)
-        near_bay, far_bay = _create_lane_bay(near_lane, spot), _create_lane_bay(far_lane, spot)
-        near_meters = graph.measure_snap_distance(near_bay.waypoint)
-        far_meters = graph.measure_snap_distance(far_bay.waypoint)
+        near, far = _project_onto_lane(near_lane, spot), _project_onto_lane(far_lane, spot)
+        near_meters = graph.measure_snap_distance(near.waypoint)
+        far_meters = graph.measure_snap_distance(far.waypoint)
         # Against a one-way street, the near lane snaps to another street or to none.
         if far_meters + _SNAP_TOLERANCE_METERS < near_meters:
-            bays_by_lane[far_lane].append(far_bay)
+            projections_by_lane[far_lane].append(far)
         elif near_meters < math.inf:
-            bays_by_lane[near_lane].append(near_bay)
+            projections_by_lane[near_lane].append(near)
 
     locations: dict[str, SpotLocation] = {}
-    for lane, bays in bays_by_lane.items():
-        locations |= _locate_along_lane(graph, lane, sorted(bays))
+    for lane, projections in projections_by_lane.items():
+        locations |= _locate_along_lane(graph, lane, sorted(projections))
     return locations
 
 
@@ -86,34 +89,34 @@ def locate_for_walking(
 ) -> dict[str, SpotLocation]:
     """A pedestrian enters by either end of the segment, and adjacent segments share their ends."""
     center_line = CenterLine(segment.geometry)
-    bays = []
+    projections = []
     for spot in spots:
         offset_meters = center_line.find_offset((spot.lat, spot.lng))
         waypoint = Waypoint(center_line.get_position(offset_meters), WALKING_RADIUS_METERS)
         if graph.can_snap(waypoint):
-            bays.append(_Bay(offset_meters, spot.id, waypoint))
+            projections.append(_Projection(offset_meters, spot.id, waypoint))
 
     start = Waypoint(segment.geometry[0], WALKING_RADIUS_METERS)
     end = Waypoint(segment.geometry[-1], WALKING_RADIUS_METERS)
     if not _is_unbranched(graph, start, end, center_line.length_meters):
-        return _locate_individually(bays)
+        return _locate_individually(projections)
 
     start, end = _shift_off_junction(start), _shift_off_junction(end)
     return {
-        bay.spot_id: SpotLocation(
-            bay.waypoint,
+        projection.spot_id: SpotLocation(
+            projection.waypoint,
             (
-                Reference(start, bay.offset_meters),
-                Reference(end, center_line.length_meters - bay.offset_meters),
+                Reference(start, projection.offset_meters),
+                Reference(end, center_line.length_meters - projection.offset_meters),
             ),
         )
-        for bay in bays
+        for projection in projections
     }
 
 
-def _create_lane_bay(lane: CenterLine, spot: SpotRecord) -> _Bay:
+def _project_onto_lane(lane: CenterLine, spot: SpotRecord) -> _Projection:
     offset_meters = lane.find_offset((spot.lat, spot.lng))
-    return _Bay(offset_meters, spot.id, _create_lane_waypoint(lane, offset_meters))
+    return _Projection(offset_meters, spot.id, _create_lane_waypoint(lane, offset_meters))
 
 
 def _create_lane_waypoint(lane: CenterLine, offset_meters: float) -> Waypoint:
@@ -122,31 +125,35 @@ def _create_lane_waypoint(lane: CenterLine, offset_meters: float) -> Waypoint:
 
 
 def _locate_along_lane(
-    graph: Graph, lane: CenterLine, bays: Sequence[_Bay]
+    graph: Graph, lane: CenterLine, projections: Sequence[_Projection]
 ) -> dict[str, SpotLocation]:
-    """Halve `bays` until each part lies on one stretch, whose last bay is then the reference."""
-    if len(bays) < 2:
-        return _locate_individually(bays)
+    """Halve the spots until each part lies on one stretch, whose last spot is the reference."""
+    if len(projections) < 2:
+        return _locate_individually(projections)
 
-    first, last = bays[0], bays[-1]
+    first, last = projections[0], projections[-1]
     start_meters = first.offset_meters - _STRETCH_MARGIN_METERS
     end_meters = last.offset_meters + _STRETCH_MARGIN_METERS
     start, end = _create_lane_waypoint(lane, start_meters), _create_lane_waypoint(lane, end_meters)
     if _is_unbranched(graph, start, end, end_meters - start_meters):
         return {
-            bay.spot_id: SpotLocation(
-                bay.waypoint, (Reference(last.waypoint, bay.offset_meters - last.offset_meters),)
+            projection.spot_id: SpotLocation(
+                projection.waypoint,
+                (Reference(last.waypoint, projection.offset_meters - last.offset_meters),),
             )
-            for bay in bays
+            for projection in projections
         }
 
-    middle = len(bays) // 2
-    first_half = _locate_along_lane(graph, lane, bays[:middle])
-    return first_half | _locate_along_lane(graph, lane, bays[middle:])
+    middle = len(projections) // 2
+    first_half = _locate_along_lane(graph, lane, projections[:middle])
+    return first_half | _locate_along_lane(graph, lane, projections[middle:])
 
 
-def _locate_individually(bays: Iterable[_Bay]) -> dict[str, SpotLocation]:
-    return {bay.spot_id: SpotLocation(bay.waypoint, (Reference(bay.waypoint, 0),)) for bay in bays}
+def _locate_individually(projections: Iterable[_Projection]) -> dict[str, SpotLocation]:
+    return {
+        projection.spot_id: SpotLocation(projection.waypoint, (Reference(projection.waypoint, 0),))
+        for projection in projections
+    }
 
 
 def _shift_off_junction(waypoint: Waypoint) -> Waypoint:
