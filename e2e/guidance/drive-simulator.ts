@@ -55,7 +55,7 @@ export function getVertexOffsetsMeters(polyline: Coordinates[]): number[] {
   });
 }
 
-function movePosition(position: LatLng, meters: number, bearingDegrees: number): LatLng {
+export function movePosition(position: LatLng, meters: number, bearingDegrees: number): LatLng {
   const point = destination(toGeoJsonPosition(position), meters, bearingDegrees, {
     units: 'meters',
   });

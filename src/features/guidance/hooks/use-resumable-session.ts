@@ -1,5 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import type { Database } from '@/db/database';
 import { useFeedStore } from '@/features/feed/store';
 import { useDatabase } from '@/hooks/use-dependencies';
 
@@ -15,6 +17,12 @@ interface ResumableSession {
   discard: () => void;
 }
 
+function discardSession(database: Database, queryClient: QueryClient): void {
+  queryClient.setQueryData(QUERY_KEY, null);
+  // A row that survives a failed delete is offered once more, then expires.
+  deleteSession(database).catch(() => undefined);
+}
+
 /** Returns the session that was unfinished at launch, until the driver resumes or discards it. */
 export function useResumableSession(): ResumableSession | null {
   const database = useDatabase();
@@ -28,18 +36,19 @@ export function useResumableSession(): ResumableSession | null {
   });
 
   const target = storedSession && findTarget(feed, storedSession.targetSpotId);
-  if (!storedSession || !target) return null;
+  const isTargetGone = Boolean(storedSession && feed && !target);
 
+  useEffect(() => {
+    if (isTargetGone) discardSession(database, queryClient);
+  }, [isTargetGone, database, queryClient]);
+
+  if (!storedSession || !target) return null;
   return {
     streetName: target.segment.streetName,
     resume: () => {
       queryClient.setQueryData(QUERY_KEY, null);
       openSession(createSession(storedSession, target));
     },
-    discard: () => {
-      queryClient.setQueryData(QUERY_KEY, null);
-      // A row that survives a failed delete is offered once more, then expires.
-      deleteSession(database).catch(() => undefined);
-    },
+    discard: () => discardSession(database, queryClient),
   };
 }

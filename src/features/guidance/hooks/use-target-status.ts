@@ -11,7 +11,7 @@ import { resolveTargetStatus, type TargetStatus } from '../lib/target-status';
 import { dispatchSessionEvent } from '../store';
 
 /** With the server's own 5 s fetch, a change upstream reaches the driver within about 10 s. */
-export const TARGET_POLL_INTERVAL_MS = 5_000;
+const TARGET_POLL_INTERVAL_MS = 5_000;
 
 async function fetchSpotOrNull(api: Api, spotId: string, signal: AbortSignal) {
   try {
@@ -33,7 +33,8 @@ export function useTargetStatus(spotId: string): TargetStatus {
   const { data: polledSpot } = useQuery({
     queryKey: ['spot', spotId],
     queryFn: ({ signal }) => fetchSpotOrNull(api, spotId, signal),
-    subscribed: isForeground && isOnline,
+    // Unlike unsubscribing, disabling keeps the last answer, which can be newer than the feed.
+    enabled: isForeground && isOnline,
     refetchInterval: TARGET_POLL_INTERVAL_MS,
   });
 

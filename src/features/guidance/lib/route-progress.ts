@@ -29,6 +29,9 @@ const MIN_MOVING_SPEED_METERS_PER_SECOND = 1;
 /** Progress can advance faster than the reported speed, so that it recovers from a lag. */
 const CATCH_UP_FACTOR = 1.3;
 
+/** The current speed says nothing about a longer gap between fixes, such as a tunnel. */
+const MAX_SPEED_VALIDITY_SECONDS = 5;
+
 export interface RouteProgress {
   offsetMeters: number;
   /** Timestamp of the last fix that was on the route. */
@@ -106,9 +109,11 @@ function getOffsetLimits(
     .map((step) => step.offsetMeters);
 
   const speed = fix.speedMetersPerSecond;
-  if (speed === null) return turnOffsets;
+  const elapsedSeconds = getElapsedSeconds(progress, fix);
+  if (speed === null || elapsedSeconds > MAX_SPEED_VALIDITY_SECONDS) return turnOffsets;
+
   const travelledMeters =
-    speed < MIN_MOVING_SPEED_METERS_PER_SECOND ? 0 : speed * getElapsedSeconds(progress, fix);
+    speed < MIN_MOVING_SPEED_METERS_PER_SECOND ? 0 : speed * elapsedSeconds;
   return [...turnOffsets, progress.offsetMeters + CATCH_UP_FACTOR * travelledMeters];
 }
 
