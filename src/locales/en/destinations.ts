@@ -7,7 +7,7 @@ export const destinations = {
     prompt: {
       trip: {
         title: 'Park near where you’re going',
-        message: 'Type a street or an address in Batignolles to see the best spots around it.',
+        message: 'Type an address in Batignolles to see the best spots around it.',
       },
       save: {
         title: 'Add a destination',

@@ -1,4 +1,4 @@
-export const COOLDOWN_MS = 10 * 60_000;
+const COOLDOWN_MS = 10 * 60_000;
 
 export interface AlertLogEntry {
   zoneId: string;
@@ -6,10 +6,10 @@ export interface AlertLogEntry {
 }
 
 /**
- * Returns 0 once the cooldown has ended. An entry from the future, after the device's clock was
- * set back, has ended too: it would otherwise silence its zone for as long as the clock's jump.
+ * Returns 0 once the cooldown has ended. So has one that starts far in the future, after the
+ * device's clock was set back: it would otherwise silence its zone for the length of the jump.
  */
 export function getRemainingCooldownMs({ firedAt }: AlertLogEntry, nowMs: number): number {
   const elapsedMs = nowMs - firedAt.getTime();
-  return elapsedMs < 0 ? 0 : Math.max(0, COOLDOWN_MS - elapsedMs);
+  return Math.abs(elapsedMs) >= COOLDOWN_MS ? 0 : COOLDOWN_MS - elapsedMs;
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,6 +28,8 @@ export function SavedCard({ destination, onRename, onParkNearby, onDelete }: Sav
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The buttons move with the card, so a swipe also ends on the one where it began.
+  const [isSwiping, setIsSwiping] = useState(false);
   const deleteLabel = t('destinations.saved.delete');
 
   async function handleSwipe() {
@@ -47,12 +49,12 @@ export function SavedCard({ destination, onRename, onParkNearby, onDelete }: Sav
 
   return (
     <Swipeable
-      // FlashList recycles this component, and the next destination must not inherit the swipe.
-      key={destination.id}
       ref={swipeableRef}
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_SWIPE_DISTANCE}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.card}
     >
@@ -66,7 +68,7 @@ export function SavedCard({ destination, onRename, onParkNearby, onDelete }: Sav
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={onRename}
+        onPress={() => !isSwiping && onRename()}
       />
       <View style={styles.footer}>
         <Button
@@ -74,7 +76,7 @@ export function SavedCard({ destination, onRename, onParkNearby, onDelete }: Sav
           aria-label={t('destinations.saved.parkNear', { label: destination.label })}
           icon="navigate"
           variant="plain"
-          onPress={onParkNearby}
+          onPress={() => !isSwiping && onParkNearby()}
         />
       </View>
     </Swipeable>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { IconTile } from '@/components/icon-tile';
 
-import { SavedIllustration } from './saved-illustration';
+import { DestinationIllustration } from './destination-illustration';
 
 /** Of the window's height. On a small phone the action still fits without scrolling. */
 const ILLUSTRATION_HEIGHT_RATIO = 0.24;
@@ -15,7 +15,7 @@ export function SavedEmptyState({ onAdd }: { onAdd: () => void }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        illustration={<SavedIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />}
+        illustration={<DestinationIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />}
         title={t('destinations.saved.empty.title')}
         message={t('destinations.saved.empty.message')}
         action={{ label: t('destinations.saved.empty.action'), icon: 'add', onPress: onAdd }}

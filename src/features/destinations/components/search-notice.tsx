@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/section';
 import { SPACING } from '@/constants/design';
 
+import { DestinationIllustration } from './destination-illustration';
 import { DestinationRowSkeleton } from './destination-row';
 import type { AddressSearch } from '../hooks/use-address-search';
 
 const TILE_SIZE = 56;
+/** Of the window's height, which leaves the text under it above the keyboard. */
+const ILLUSTRATION_HEIGHT_RATIO = 0.16;
 
 interface SearchNoticeProps {
   search: AddressSearch;
@@ -21,12 +24,13 @@ interface SearchNoticeProps {
 /** Says why the list has no addresses. It sits at the top of the page, clear of the keyboard. */
 export function SearchNotice({ search, purpose, hasResults }: SearchNoticeProps) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
 
   switch (search.status) {
     case 'idle':
       return hasResults ? null : (
         <EmptyState
-          illustration={<IconTile icon="search" size={TILE_SIZE} />}
+          illustration={<DestinationIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />}
           title={t(`destinations.search.prompt.${purpose}.title`)}
           message={t(`destinations.search.prompt.${purpose}.message`)}
         />
@@ -49,7 +53,7 @@ export function SearchNotice({ search, purpose, hasResults }: SearchNoticeProps)
     case 'success':
       return hasResults ? null : (
         <EmptyState
-          illustration={<IconTile icon="map-outline" size={TILE_SIZE} />}
+          illustration={<IconTile icon="map-outline" tone="neutral" size={TILE_SIZE} />}
           title={t('destinations.search.noResults')}
           message={t('common.coverageStatement')}
         />

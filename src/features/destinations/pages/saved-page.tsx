@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
-import { RADIUS, SPACING } from '@/constants/design';
+import { SPACING } from '@/constants/design';
 
+import { AddButton } from '../components/add-button';
 import { LabelDialog } from '../components/label-dialog';
 import { RejectionDialog } from '../components/rejection-dialog';
 import { SavedCard } from '../components/saved-card';
@@ -28,17 +28,12 @@ export function SavedPage() {
   const openSearch = () => navigation.navigate('Search', { purpose: 'save' });
   const closeEditor = () => setEditedDestination(null);
 
-  const addButton = hasDestinations && (
-    <Button
-      label={t('destinations.saved.add')}
-      icon="add"
-      onPress={openSearch}
-      style={styles.addButton}
-    />
-  );
-
   return (
-    <Screen title={t('common.tabs.Saved')} trailing={addButton} isScrollable={false}>
+    <Screen
+      title={t('common.tabs.Saved')}
+      trailing={hasDestinations && <AddButton onPress={openSearch} />}
+      isScrollable={false}
+    >
       {hasLoadFailed && <SavedLoadError onRetry={reload} />}
       {savedDestinations?.length === 0 && <SavedEmptyState onAdd={openSearch} />}
       {hasDestinations && (
@@ -47,6 +42,8 @@ export function SavedPage() {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <SavedCard
+              // FlashList recycles its cells, and the next destination must not inherit a swipe.
+              key={item.id}
               destination={item}
               onRename={() => setEditedDestination(item)}
               onParkNearby={() => selectDestination(item)}
@@ -82,7 +79,6 @@ export function SavedPage() {
 }
 
 const styles = StyleSheet.create({
-  addButton: { borderRadius: RADIUS.pill },
   list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg },
   hint: { paddingHorizontal: SPACING.md, textAlign: 'center' },
 });

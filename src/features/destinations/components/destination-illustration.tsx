@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -12,22 +13,25 @@ const PIN_PATH = 'M0 28C-3 22-5 19-9 17.9A20 20 0 1 1 9 17.9C5 19 3 22 0 28z';
 const STAR_PATH = 'M0-10 2.9-3.9 9.5-3.1 4.7 1.5 5.9 8.1 0 4.9-5.9 8.1-4.7 1.5-9.5-3.1-2.9-3.9z';
 
 /** A starred building with a free bay in front of it. */
-export function SavedIllustration({ height }: { height: number }) {
+export function DestinationIllustration({ height }: { height: number }) {
   const colors = useIllustrationColors();
+  const skyId = useId();
+  const frameId = useId();
+
   return (
     <View aria-hidden>
       <Svg width={(height * WIDTH) / HEIGHT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Defs>
-          <LinearGradient id="savedSky" x1={0} y1={0} x2={0} y2={1}>
+          <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.skyTop} />
             <Stop offset={1} stopColor={colors.skyBottom} />
           </LinearGradient>
-          <ClipPath id="savedFrame">
+          <ClipPath id={frameId}>
             <Rect width={WIDTH} height={HEIGHT} rx={24} />
           </ClipPath>
         </Defs>
-        <G clipPath="url(#savedFrame)">
-          <Rect width={WIDTH} height={HEIGHT} fill="url(#savedSky)" />
+        <G clipPath={`url(#${frameId})`}>
+          <Rect width={WIDTH} height={HEIGHT} fill={`url(#${skyId})`} />
           <G opacity={0.5}>
             <Building transform="translate(4 91) scale(0.82)" />
             <Building transform="translate(196 91) scale(0.82)" />
