@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
 
 import { ErrorScreen } from '@/components/error-screen';
+import { ToastHost } from '@/components/toast';
 import { useLanguageSync } from '@/features/preferences/hooks/use-language-sync';
 import { useThemeSync } from '@/features/preferences/hooks/use-theme-sync';
 import { DependenciesContext } from '@/hooks/use-dependencies';
@@ -42,7 +42,7 @@ export function App({ services }: { services: Services }) {
           >
             <AppContent services={services} />
           </ErrorBoundary>
-          <Toaster position="top-center" />
+          <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

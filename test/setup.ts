@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { toast } from 'sonner-native';
 
 import { resetStores } from './stores';
 
@@ -42,6 +43,7 @@ AbortSignal.timeout = (delayMs) => {
 
 afterEach(async () => {
   cleanup();
+  toast.dismiss();
   resetStores();
   await AsyncStorage.clear();
 });

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast, Toaster } from 'sonner-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET, type Palette } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
@@ -14,6 +14,8 @@ const DURATION_MS = 4000;
 /** Leaves time to read the message and reach the button. */
 const DURATION_WITH_ACTION_MS = 8000;
 
+const ACTION_TOASTER_ID = 'action';
+
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
   accent: 'information-circle',
@@ -25,6 +27,20 @@ const TONE_ICONS: Record<Tone, IconName> = {
 interface ToastOptions {
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+}
+
+/** Messages appear at the top; one with an action appears above the tab bar, under the thumb. */
+export function ToastHost() {
+  return (
+    <>
+      <Toaster position="top-center" />
+      <Toaster
+        id={ACTION_TOASTER_ID}
+        position="bottom-center"
+        positionerStyle={{ marginBottom: TOUCH_TARGET.driving }}
+      />
+    </>
+  );
 }
 
 /** Shows and announces `message`. */
@@ -44,7 +60,9 @@ export function showToast(message: string, { tone = 'accent', action }: ToastOpt
         }
       }
     />,
-    action ? { duration: DURATION_WITH_ACTION_MS } : { id: message, duration: DURATION_MS },
+    action
+      ? { toasterId: ACTION_TOASTER_ID, duration: DURATION_WITH_ACTION_MS }
+      : { id: message, duration: DURATION_MS },
   );
   AccessibilityInfo.announceForAccessibility(message);
 }
