@@ -148,10 +148,8 @@ export class MapController {
 
   private drawPins(): void {
     this.pinMarkers.forEach((marker) => marker.remove());
-    this.pinMarkers = this.props.pins.map((pin, index, pins) =>
-      createPinMarker(pin, pins.length - index, () => this.props.onPinPress?.(pin.id)).addTo(
-        this.map,
-      ),
+    this.pinMarkers = this.props.pins.map((pin) =>
+      createPinMarker(pin, () => this.props.onPinPress?.(pin.id)).addTo(this.map),
     );
   }
 

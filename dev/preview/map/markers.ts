@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Marker, type MarkerOptions } from 'maplibre-gl';
 
+import { MARKER_Z_INDEX } from '@/services/google-map/z-index';
 import { DRIVER_IMAGES, PIN_IMAGES, type MapImage } from '@/services/map-images';
 import type { MapPin } from '@/services/types';
 
@@ -19,10 +20,10 @@ function createImageMarker(image: MapImage, element: HTMLElement, options?: Mark
   return new Marker({ element, offset, ...options });
 }
 
-export function createPinMarker(pin: MapPin, zIndex: number, onPress: () => void): Marker {
+export function createPinMarker(pin: MapPin, onPress: () => void): Marker {
   const button = document.createElement('button');
   button.ariaLabel = pin.accessibilityLabel;
-  button.style.zIndex = String(zIndex);
+  button.style.zIndex = String(MARKER_Z_INDEX[pin.image]);
   button.addEventListener('click', (event) => {
     // The segment under the pin must not be pressed too.
     event.stopPropagation();
@@ -35,6 +36,7 @@ export function createDriverMarker(shape: keyof typeof DRIVER_IMAGES): Marker {
   const element = document.createElement('div');
   element.ariaHidden = 'true';
   element.style.pointerEvents = 'none';
+  element.style.zIndex = String(MARKER_Z_INDEX.driver);
   const alignment = { rotationAlignment: 'map', pitchAlignment: 'map' } as const;
   return createImageMarker(DRIVER_IMAGES[shape], element, alignment);
 }
