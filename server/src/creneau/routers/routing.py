@@ -1,54 +1,54 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Request
-from pydantic import TypeAdapter, ValidationError
+from fastapi import APIRouter, Request, Response
+from pydantic import ValidationError
 
 from creneau.errors import ApiError, declare_errors
 from creneau.routers.dependencies import get_feed_store, get_routing_service
-from creneau.schemas.common import Latitude, Longitude, Position, SpotId
-from creneau.schemas.routing import (
-    HEADING_DESCRIPTION,
-    DistancesRequest,
-    DistancesResponse,
-    HeadingDegrees,
-    Route,
-)
+from creneau.routers.direct_route import DirectRoute
+from creneau.schemas.routing import DistancesRequest, DistancesResponse, Route, RouteQuery
 
 router = APIRouter(tags=["routing"], responses=declare_errors(404, 503))
 
-_POSITION_ADAPTER = TypeAdapter(tuple[Latitude, Longitude])
-_POSITION_DESCRIPTION = "lat,lng in degrees."
+_QUERY_SCHEMA = RouteQuery.model_json_schema()
+_ROUTE_PARAMETERS = [
+    {
+        "name": name,
+        "in": "query",
+        "required": name in _QUERY_SCHEMA["required"],
+        "description": schema["description"],
+        "schema": schema,
+    }
+    for name, schema in _QUERY_SCHEMA["properties"].items()
+]
 
 
-@router.get("/route")
-async def get_route(
-    request: Request,
-    origin_text: Annotated[
-        str, Query(alias="from", description=_POSITION_DESCRIPTION, examples=["48.8848,2.3185"])
-    ],
-    destination_text: Annotated[
-        str, Query(alias="to", description=_POSITION_DESCRIPTION, examples=["48.8872,2.3194"])
-    ],
-    spot_id: Annotated[
-        SpotId | None, Query(alias="spotId", description="The target spot. It overrides `to`.")
-    ] = None,
-    heading_degrees: Annotated[
-        HeadingDegrees | None, Query(alias="headingDegrees", description=HEADING_DESCRIPTION)
-    ] = None,
-) -> Route:
+async def get_route(request: Request) -> Response:
     """Return the driving route, with the destination on the right if its street is two-way.
 
     With `spotId`, the route ends on the spot's own street even where another is nearer. The codes
     of a 404 are originOffNetwork and destinationOffNetwork (more than 200 m from any street),
     spotNotFound and routeNotFound.
     """
-    origin = _parse_position(origin_text, "from")
-    destination = _parse_position(destination_text, "to")
-    routing_service = get_routing_service(request)
-    if spot_id is None:
-        return routing_service.find_route_to_position(origin, heading_degrees, destination)
-    inventory = get_feed_store(request).get_inventory()
-    return await routing_service.find_route_to_spot(origin, heading_degrees, inventory, spot_id)
+    query = _parse_route_query(request)
+    service = get_routing_service(request)
+    if query.spot_id is None:
+        route = service.find_route_to_position(
+            query.origin, query.heading_degrees, query.destination
+        )
+    else:
+        inventory = get_feed_store(request).get_inventory()
+        route = await service.find_route_to_spot(
+            query.origin, query.heading_degrees, inventory, query.spot_id
+        )
+    return Response(route.model_dump_json(), media_type="application/json")
+
+
+router.add_api_route(
+    "/route",
+    get_route,
+    response_model=Route,
+    openapi_extra={"parameters": _ROUTE_PARAMETERS},
+    route_class_override=DirectRoute,
+)
 
 
 @router.post("/distances")
@@ -67,9 +67,12 @@ async def measure_distances(request: Request, body: DistancesRequest) -> Distanc
     return DistancesResponse(distances_meters=distances_meters)
 
 
-def _parse_position(text: str, parameter: str) -> Position:
+def _parse_route_query(request: Request) -> RouteQuery:
     try:
-        return _POSITION_ADAPTER.validate_python(text.split(","))
-    except ValidationError:
-        message = f"{parameter}: Expected lat,lng with lat within ±90 and lng within ±180"
-        raise ApiError(422, "invalidParameter", message, parameter) from None
+        return RouteQuery.model_validate(dict(request.query_params))
+    except ValidationError as error:
+        detail = error.errors()[0]
+        parameter = str(detail["loc"][0])
+        raise ApiError(
+            422, "invalidParameter", f"{parameter}: {detail['msg']}", parameter
+        ) from None

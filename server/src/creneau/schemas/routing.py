@@ -1,7 +1,7 @@
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import ConfigDict, Field
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, WithJsonSchema
 
 from creneau.schemas.common import (
     Latitude,
@@ -16,7 +16,15 @@ from creneau.schemas.common import (
 MAX_SPOT_ID_COUNT = 2000
 
 HeadingDegrees = Annotated[float, Field(ge=0, le=360, allow_inf_nan=False)]
-HEADING_DESCRIPTION = "The car's direction of travel, clockwise from north. Omit it if unknown."
+_HEADING_DESCRIPTION = "The car's direction of travel, clockwise from north. Omit it if unknown."
+
+QueryPosition = Annotated[
+    tuple[Latitude, Longitude],
+    BeforeValidator(lambda text: text.split(",")),
+    WithJsonSchema(
+        {"type": "string", "description": "lat,lng in degrees.", "examples": ["48.8848,2.3185"]}
+    ),
+]
 
 
 class TravelMode(StrEnum):
@@ -59,6 +67,17 @@ class ManeuverModifier(StrEnum):
     SHARP_LEFT = "sharp left"
 
 
+class RouteQuery(BaseModel):
+    origin: QueryPosition = Field(alias="from")
+    destination: QueryPosition = Field(alias="to")
+    spot_id: SpotId | None = Field(
+        default=None, alias="spotId", description="The target spot. It overrides `to`."
+    )
+    heading_degrees: HeadingDegrees | None = Field(
+        default=None, alias="headingDegrees", description=_HEADING_DESCRIPTION
+    )
+
+
 class Maneuver(ResponseSchema):
     type: ManeuverType
     modifier: ManeuverModifier | None
@@ -90,7 +109,7 @@ class DistancesRequest(RequestSchema):
     travel_mode: TravelMode
     spot_ids: list[SpotId] = Field(max_length=MAX_SPOT_ID_COUNT)
     heading_degrees: Annotated[HeadingDegrees, Field(strict=True)] | None = Field(
-        default=None, description=f"{HEADING_DESCRIPTION} It has no effect on walking."
+        default=None, description=f"{_HEADING_DESCRIPTION} It has no effect on walking."
     )
 
 

@@ -8,14 +8,15 @@ from creneau.services.routing.event_loop import yield_to_requests
 from creneau.services.routing.graph import Graph, Waypoint
 from creneau.services.routing.spot_location import LENGTH_TOLERANCE_METERS, SpotLocation
 
-# Destinations per OSRM table. A table of this size blocks the event loop for about 2 ms.
-BATCH_SIZE = 40
+# Destinations per OSRM table. A table of this size blocks the event loop for under 2 ms.
+BATCH_SIZE = 32
 
 
 async def measure_spot_distances(
     graph: Graph, origin: Waypoint, locations: Mapping[str, SpotLocation]
 ) -> dict[str, float]:
     """Return meters by spot id, infinite for a spot that cannot be reached."""
+    await yield_to_requests()
     reference_distances = await _measure_in_batches(
         graph,
         origin,
