@@ -44,6 +44,7 @@ export class MapController {
   };
   private pinMarkers: Marker[] = [];
   private isLoaded = false;
+  private hasPendingFrame = true;
   /** The last value drawn for each part of the map, serialised. */
   private readonly drawnValues = new Map<string, string>();
 
@@ -69,10 +70,15 @@ export class MapController {
       this.isLoaded = true;
       this.drawContent();
     });
+    this.map.on('idle', () => (this.hasPendingFrame = false));
     this.map.on('resize', () => this.moveCamera(0));
     this.map.on('click', (event) => this.pressSegmentAt(event));
     for (const eventName of ['dragstart', 'zoomstart'] as const) {
-      this.map.on(eventName, (event) => event.originalEvent && this.props.onCameraGesture?.());
+      this.map.on(eventName, ({ originalEvent }) => {
+        if (!originalEvent) return;
+        this.drawnValues.delete('camera');
+        this.props.onCameraGesture?.();
+      });
     }
     this.moveCamera(0);
   }
@@ -93,7 +99,7 @@ export class MapController {
   }
 
   isIdle(): boolean {
-    return this.isLoaded && this.map.loaded() && !this.map.isMoving();
+    return !this.hasPendingFrame;
   }
 
   getCenter(): LatLng {
@@ -132,6 +138,8 @@ export class MapController {
     if (this.drawnValues.get(partName) === serializedValue) return;
     this.drawnValues.set(partName, serializedValue);
     draw();
+    this.hasPendingFrame = true;
+    this.map.triggerRepaint();
   }
 
   private drawContent(): void {
@@ -170,14 +178,16 @@ export class MapController {
       camera && toNativeCamera(camera, { width, height: height - padding.top - padding.bottom });
     if (!target) return;
 
-    this.map.easeTo({
-      center: [target.center.longitude, target.center.latitude],
-      zoom: target.zoom! + ZOOM_OFFSET,
-      bearing: target.heading,
-      pitch: target.pitch,
-      padding,
-      duration: durationMs,
-    });
+    this.drawIfChanged('camera', [target, padding, width, height], () =>
+      this.map.easeTo({
+        center: [target.center.longitude, target.center.latitude],
+        zoom: target.zoom! + ZOOM_OFFSET,
+        bearing: target.heading,
+        pitch: target.pitch,
+        padding,
+        duration: durationMs,
+      }),
+    );
   }
 
   private pressSegmentAt({ point: { x, y } }: MapMouseEvent): void {
