@@ -1,14 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
-export const SPOT_TYPES = [
-  'standard',
-  'delivery',
-  'disabled',
-  'carpool',
-  'evCharging',
-  'shortStop',
-] as const;
+import { SPOT_TYPES, VEHICLE_SIZES } from '@/features/spots/lib/eligibility';
 
 export const spotStatusSchema = z.enum(['free', 'taken', 'unknown']);
 
@@ -36,7 +29,7 @@ export const snapshotSchema = z.object({
       lng: z.number(),
       side: z.enum(['odd', 'even']),
       type: z.enum(SPOT_TYPES),
-      maxVehicleSize: z.enum(['cityCar', 'compact', 'sedan', 'suv', 'van']),
+      maxVehicleSize: z.enum(VEHICLE_SIZES),
       status: spotStatusSchema,
       probability: z.number().min(0).max(1),
     }),

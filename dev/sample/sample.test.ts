@@ -1,11 +1,13 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
 
+import { SPOT_TYPES } from '@/features/spots/lib/eligibility';
+
 import { buildAddresses } from './build-addresses';
 import { buildSnapshot } from './build-snapshot';
 import { listBlocks, listStreets, parseRing } from './geometry';
 import { ZONE_TABLE } from './neighborhood';
-import { SPOT_TYPES, snapshotSchema } from '../feed-server/snapshot';
+import { snapshotSchema } from '../feed-server/snapshot';
 
 type Edge = [from: string, to: string];
 

@@ -43,11 +43,12 @@ export function createCarControl(getRoute: () => Coordinates[] | null) {
   let activeDrive: AbortController | undefined;
 
   function locateCar(route: Coordinates[], car: LatLng): number {
-    // A route can use a street twice, so a known offset is preferred to the nearest point.
-    const knownMeters = [alongMeters, 0].find(
-      (meters) => getDistanceMeters(getPositionAlong(route, meters), car) < SAME_POSITION_METERS,
-    );
-    if (knownMeters !== undefined) return knownMeters;
+    // A route can use a street twice, so a known offset is preferred to the nearest point: the
+    // last one, or 0 once the app has dropped the part already driven.
+    const getGapMeters = (meters: number) =>
+      getDistanceMeters(getPositionAlong(route, meters), car);
+    const knownMeters = getGapMeters(alongMeters) < getGapMeters(0) ? alongMeters : 0;
+    if (getGapMeters(knownMeters) < SAME_POSITION_METERS) return knownMeters;
     const line = lineString(toGeoJsonLine(route));
     return nearestPointOnLine(line, toGeoJsonPosition(car), { units: 'meters' }).properties
       .totalDistance;
