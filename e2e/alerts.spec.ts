@@ -42,11 +42,7 @@ async function skipTime(page: Page, duration: string): Promise<void> {
   await (await poll).finished();
 }
 
-test.beforeEach(({ page, consoleMonitor }) => {
-  // The car waits away from the street graph, where /distances has no answer.
-  consoleMonitor.allow(/status of 422/);
-  return page.clock.install();
-});
+test.beforeEach(({ page }) => page.clock.install());
 
 test(
   'acceptance 8: one alert at 250 m from a zone, and no other for 10 minutes',
