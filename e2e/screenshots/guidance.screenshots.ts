@@ -127,7 +127,7 @@ test('guidance: arrival on the right', async ({ page, app, feed, stack, saveScre
   await expect(page.getByText(TAKEN_PROMPT)).toBeVisible();
   await expect(page.getByText(TOAST_TEXT, { exact: true })).toBeHidden();
   await saveScreenshots('arrival-taken-prompt');
-  await getButton(page, 'Keep this spot').click();
+  await getButton(page, 'Keep going').click();
   await saveScreenshots('arrival-taken');
 
   await getButton(page, 'I parked').click();
@@ -147,7 +147,7 @@ test('guidance: reserved spot on the left', async ({ page, app, feed, stack, sav
   await app.open();
   await app.moveCar({ lat: origin.lat, lng: origin.lng });
   await page.getByRole('checkbox', { name: 'EV charging' }).click();
-  await page.getByRole('button', { name: 'Search a destination' }).click();
+  await page.getByRole('button', { name: /^Where/ }).click();
   await page.getByRole('searchbox').fill(`12 ${target.segment.streetName}`);
   await page
     .getByRole('button', { name: /^\d+ .*750/ })

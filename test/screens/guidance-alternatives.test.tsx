@@ -44,7 +44,7 @@ describe('a taken target', () => {
   it('does not prompt again once declined', async () => {
     await renderTakenTarget();
 
-    await pressControl('Keep this spot');
+    await pressControl('Keep going');
     await advanceTime(30_000);
 
     expect(screen.queryByText(PROMPT)).toBeNull();

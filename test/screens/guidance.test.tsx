@@ -52,6 +52,15 @@ describe('on the way', () => {
     expect(getMapProps().camera).not.toBeNull();
   });
 
+  it('recentres by itself 15 s after the last gesture', async () => {
+    await renderGuidance();
+
+    await applyChange(() => getMapProps().onCameraGesture?.());
+    await advanceTime(15_000);
+
+    expect(getMapProps().camera).not.toBeNull();
+  });
+
   it('offers "I parked" only from 150 m', async () => {
     const device = await renderGuidance();
     expect(queryButton('I parked')).toBeNull();
@@ -217,6 +226,14 @@ describe('degraded conditions', () => {
     await applyChange(() => device.location.moveTo({ accuracyMeters: 65 }));
 
     expect(screen.getByText('Weak GPS signal')).toBeOnTheScreen();
+  });
+
+  it('gives no instruction from a cell tower fix', async () => {
+    const device = await renderGuidance();
+
+    await applyChange(() => device.location.moveTo({ accuracyMeters: 900 }));
+
+    expect(screen.getByText('Waiting for your position…')).toBeOnTheScreen();
   });
 
   it('warns when fixes stop coming', async () => {

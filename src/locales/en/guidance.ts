@@ -38,7 +38,6 @@ export const guidance = {
     approximateLocation: 'Guidance needs your precise location',
     locationOff: 'Guidance is paused: location is off',
   },
-  estimate: '{{distance}} · {{arrivalTime, datetime(timeStyle: short)}}',
   targetPin: 'Your spot, {{street}}',
   destinationPin: 'Your destination',
   recenter: 'Recentre on the car',
@@ -46,7 +45,7 @@ export const guidance = {
   unmute: 'Unmute voice guidance',
   alternative: 'Alternative',
   parked: 'I parked',
-  keepSpot: 'Keep this spot',
+  keepGoing: 'Keep going',
   arrival: {
     left: 'Spot on your LEFT side',
     right: 'Spot on your RIGHT side',
@@ -62,7 +61,7 @@ export const guidance = {
     accept: 'Go to alternative',
   },
   noAlternative: { detail: 'Still heading to {{street}}.', openPreferences: 'Open Preferences' },
-  exit: { title: 'End guidance?', stay: 'Keep going', confirm: 'End guidance' },
+  exit: { title: 'End guidance?', confirm: 'End guidance' },
   resume: {
     title: 'Resume guidance?',
     message: 'You were on your way to a spot on {{street}}.',

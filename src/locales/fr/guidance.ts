@@ -4,7 +4,7 @@ export const guidance: typeof english = {
   direction: { left: 'gauche', right: 'droite' },
   action: {
     depart: 'Démarrez',
-    arrive: 'Vous arrivez à votre place',
+    arrive: 'Rejoignez votre place',
     straight: 'Continuez tout droit',
     slightTurn: 'Tournez légèrement à {{direction}}',
     turn: 'Tournez à {{direction}}',
@@ -37,7 +37,6 @@ export const guidance: typeof english = {
     approximateLocation: 'Le guidage a besoin de votre position exacte',
     locationOff: 'Guidage en pause : la localisation est désactivée',
   },
-  estimate: '{{distance}} · {{arrivalTime, datetime(timeStyle: short)}}',
   targetPin: 'Votre place, {{street}}',
   destinationPin: 'Votre destination',
   recenter: 'Recentrer sur la voiture',
@@ -45,7 +44,7 @@ export const guidance: typeof english = {
   unmute: 'Activer le guidage vocal',
   alternative: 'Autre place',
   parked: 'Je suis garé',
-  keepSpot: 'Garder celle-ci',
+  keepGoing: 'Continuer',
   arrival: {
     left: 'Place sur votre GAUCHE',
     right: 'Place sur votre DROITE',
@@ -56,7 +55,7 @@ export const guidance: typeof english = {
   },
   taken: {
     toast: 'La place vient d’être prise',
-    title: 'La place vient d’être prise. En viser une autre ?',
+    title: 'La place vient d’être prise. En chercher une autre ?',
     ownCar: 'Si c’est votre voiture, touchez « Je suis garé ».',
     accept: 'Aller à une autre place',
   },
@@ -64,7 +63,7 @@ export const guidance: typeof english = {
     detail: 'Le guidage continue : {{street}}.',
     openPreferences: 'Ouvrir les préférences',
   },
-  exit: { title: 'Arrêter le guidage ?', stay: 'Continuer', confirm: 'Arrêter le guidage' },
+  exit: { title: 'Arrêter le guidage ?', confirm: 'Arrêter le guidage' },
   resume: {
     title: 'Reprendre le guidage ?',
     message: 'Vous étiez en route vers une place, {{street}}.',

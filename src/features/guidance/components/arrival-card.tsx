@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SpotStatus } from '@/api/types';
 import { AppText } from '@/components/app-text';
@@ -8,16 +8,14 @@ import { IndicativeNotice } from '@/features/spots/components/indicative-notice'
 import { useFormat } from '@/hooks/use-format';
 import { joinStyles } from '@/lib/join-styles';
 
-import { Panel } from './panel';
+import { MAX_DETAIL_FONT_SCALE, Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { StreetDrawing } from './street-drawing';
 import { TargetBadges } from './target-badges';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { getTargetSide, NOW_METERS, type Directions } from '../lib/directions';
 import { formatArrivalTitle } from '../lib/sentences';
 import type { GuidanceSession } from '../lib/session';
-
-/** On a narrower screen, display type would leave no room for the drawing or the map. */
-const MIN_REGULAR_WIDTH = 375;
 
 interface ArrivalCardProps {
   session: GuidanceSession;
@@ -28,7 +26,7 @@ interface ArrivalCardProps {
 export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isCompact = useIsCompact();
   const { spot } = session.target;
   const side = getTargetSide(session);
 
@@ -49,7 +47,12 @@ export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
             {formatArrivalTitle(t, spot, side)}
           </AppText>
           {'remainingMeters' in directions && (
-            <AppText variant="bodyStrong" color="accentText" isTabular>
+            <AppText
+              variant="bodyStrong"
+              color="accentText"
+              isTabular
+              maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+            >
               {directions.remainingMeters < NOW_METERS
                 ? t('guidance.arrival.alongside')
                 : t('guidance.arrival.remaining', {
@@ -62,7 +65,7 @@ export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
           side={side}
           numberSide={spot.side}
           status={status}
-          width={isCompact ? 76 : 112}
+          width={isCompact ? 80 : 108}
         />
       </View>
       <TargetBadges type={spot.type} status={status} />

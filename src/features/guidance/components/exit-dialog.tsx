@@ -27,7 +27,7 @@ export function ExitDialog() {
   return (
     <Dialog title={t('guidance.exit.title')} onDismiss={hideDialog}>
       <View style={styles.actions}>
-        <Button label={t('guidance.exit.stay')} size="driving" onPress={hideDialog} />
+        <Button label={t('guidance.keepGoing')} size="driving" onPress={hideDialog} />
         <Button
           label={t('guidance.exit.confirm')}
           variant="destructive"

@@ -45,9 +45,9 @@ const SHAPES: Record<ManeuverAction, ArrowShape> = {
   onRamp: RAMP,
   offRamp: RAMP,
   roundabout: {
-    line: 'M24 45V38A11.5 11.5 0 0 0 24 15V11',
+    line: 'M24 45.5V40A10 10 0 0 0 24 20V11',
     head: [24, 11, 0],
-    otherRoads: 'M24 15A11.5 11.5 0 0 0 24 38',
+    otherRoads: 'M24 20A10 10 0 0 0 24 40',
   },
   exitRoundabout: {
     line: 'M18 40A11 11 0 0 0 25.8 21.2L32 15',
@@ -96,10 +96,10 @@ export function ManeuverArrow({ maneuver, size, color }: ArrowProps & { maneuver
       {action === 'roundabout' && maneuver.exitNumber !== null && (
         <Text
           x={24}
-          y={31}
+          y={34.3}
           fill={color}
           fontFamily={FONT_FAMILY.semiBold}
-          fontSize={13}
+          fontSize={12}
           textAnchor="middle"
         >
           {maneuver.exitNumber}

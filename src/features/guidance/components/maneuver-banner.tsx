@@ -18,6 +18,9 @@ import { formatAction, formatInstruction, toClause } from '../lib/sentences';
 
 const ARROW_SIZE = 60;
 
+/** The banner's type is already large, and any growth covers the road ahead. */
+const MAX_FONT_SCALE = 1.2;
+
 interface InstructionProps {
   arrow: ReactNode;
   distance: string;
@@ -35,7 +38,12 @@ function Instruction({ arrow, distance, text, instruction }: InstructionProps) {
         <AppText variant="display" color="onAccent" isTabular numberOfLines={1}>
           {distance}
         </AppText>
-        <AppText variant="cardTitle" color="onAccent" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="cardTitle"
+          color="onAccent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {text}
         </AppText>
       </View>
@@ -43,36 +51,19 @@ function Instruction({ arrow, distance, text, instruction }: InstructionProps) {
   );
 }
 
-function RouteInstruction({ nextStep, nextStepMeters, followingStep }: RouteDirections) {
+function RouteInstruction({ nextStep, nextStepMeters }: RouteDirections) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { colors } = useTheme();
-  const styles = useStyles(createStyles);
   const nowLabel = t(nextStep.type === 'arrive' ? 'guidance.here' : 'guidance.now');
 
   return (
-    <>
-      <Instruction
-        arrow={<ManeuverArrow maneuver={nextStep} size={ARROW_SIZE} color={colors.onAccent} />}
-        distance={nextStepMeters < NOW_METERS ? nowLabel : formatDistance(nextStepMeters)}
-        text={nextStep.streetName || formatAction(t, nextStep)}
-        instruction={formatInstruction(t, nextStep)}
-      />
-      {followingStep && (
-        <View style={styles.footer}>
-          <ManeuverArrow maneuver={followingStep} size={22} color={colors.onAccent} />
-          <AppText
-            variant="bodyStrong"
-            color="onAccent"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.texts}
-          >
-            {t('guidance.then', { action: toClause(formatAction(t, followingStep)) })}
-          </AppText>
-        </View>
-      )}
-    </>
+    <Instruction
+      arrow={<ManeuverArrow maneuver={nextStep} size={ARROW_SIZE} color={colors.onAccent} />}
+      distance={nextStepMeters < NOW_METERS ? nowLabel : formatDistance(nextStepMeters)}
+      text={nextStep.streetName || formatAction(t, nextStep)}
+      instruction={formatInstruction(t, nextStep)}
+    />
   );
 }
 
@@ -80,27 +71,14 @@ function StraightLineInstruction({ arrowDegrees, remainingMeters }: StraightLine
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { colors } = useTheme();
-  const styles = useStyles(createStyles);
 
   return (
-    <>
-      <Instruction
-        arrow={<BearingArrow degrees={arrowDegrees} size={ARROW_SIZE} color={colors.onAccent} />}
-        distance={formatDistance(remainingMeters)}
-        text={t('guidance.straightLine.title')}
-        instruction={t('guidance.straightLine.title')}
-      />
-      <View style={styles.footer}>
-        <AppText
-          variant="captionStrong"
-          color="onAccent"
-          maxFontSizeMultiplier={1.2}
-          style={styles.texts}
-        >
-          {t('guidance.straightLine.retrying')}
-        </AppText>
-      </View>
-    </>
+    <Instruction
+      arrow={<BearingArrow degrees={arrowDegrees} size={ARROW_SIZE} color={colors.onAccent} />}
+      distance={formatDistance(remainingMeters)}
+      text={t('guidance.straightLine.title')}
+      instruction={t('guidance.straightLine.title')}
+    />
   );
 }
 
@@ -113,7 +91,7 @@ function WaitingMessage({ message }: { message: string }) {
       <AppText
         variant="cardTitle"
         color="onAccent"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.texts}
       >
         {message}
@@ -122,19 +100,53 @@ function WaitingMessage({ message }: { message: string }) {
   );
 }
 
-export function ManeuverBanner({ directions }: { directions: Directions }) {
+function Headline({ directions }: { directions: Directions }) {
   const { t } = useTranslation();
+  if (directions.type === 'route') return <RouteInstruction {...directions} />;
+  if (directions.type === 'straightLine') return <StraightLineInstruction {...directions} />;
+  return <WaitingMessage message={t(`guidance.waiting.${directions.type}`)} />;
+}
+
+/** The step that closely follows the next one, or why there is only an arrow. */
+function Footer({ directions }: { directions: Directions }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const step = directions.type === 'route' ? directions.followingStep : null;
+  if (!step && directions.type !== 'straightLine') return null;
+
+  return (
+    <View style={styles.footer}>
+      {step && <ManeuverArrow maneuver={step} size={22} color={colors.onAccent} />}
+      <AppText
+        variant={step ? 'bodyStrong' : 'captionStrong'}
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.texts}
+      >
+        {step
+          ? t('guidance.then', { action: toClause(formatAction(t, step)) })
+          : t('guidance.straightLine.retrying')}
+      </AppText>
+    </View>
+  );
+}
+
+interface ManeuverBannerProps {
+  directions: Directions;
+  /** Leaves out what the arrival card already says, for a screen that has no room for both. */
+  isCondensed: boolean;
+}
+
+export function ManeuverBanner({ directions, isCondensed }: ManeuverBannerProps) {
+  const styles = useStyles(createStyles);
+  const isLastStep = directions.type === 'route' && directions.nextStep.type === 'arrive';
+  if (isCondensed && isLastStep) return null;
 
   return (
     <View style={styles.banner}>
-      {directions.type === 'route' ? (
-        <RouteInstruction {...directions} />
-      ) : directions.type === 'straightLine' ? (
-        <StraightLineInstruction {...directions} />
-      ) : (
-        <WaitingMessage message={t(`guidance.waiting.${directions.type}`)} />
-      )}
+      <Headline directions={directions} />
+      {!isCondensed && <Footer directions={directions} />}
     </View>
   );
 }

@@ -8,6 +8,9 @@ import { getFloatingStyle } from '@/components/surfaces';
 import { RADIUS, SPACING, type Palette } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
+/** Secondary text grows no more than the titles, so that it neither outweighs them nor hides the map. */
+export const MAX_DETAIL_FONT_SCALE = 1.4;
+
 interface PanelProps {
   /** `PanelButton`s. They stay in reach while the content scrolls. */
   actions: ReactNode;

@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/design';
 
 import type { GuidanceSession } from '../lib/session';
 import { dispatchSessionEvent } from '../store';
-import { Panel, PanelButton } from './panel';
+import { MAX_DETAIL_FONT_SCALE, Panel, PanelButton } from './panel';
 import { AlternativeButton, ParkedButton } from './session-buttons';
 
 interface PromptMessageProps {
@@ -25,10 +25,12 @@ function PromptMessage({ icon, tone, title, detail }: PromptMessageProps) {
     <View style={styles.message}>
       <IconTile icon={icon} tone={tone} size={48} />
       <View style={styles.texts}>
-        <AppText variant="cardTitle" role="heading" maxFontSizeMultiplier={1.3}>
+        <AppText variant="cardTitle" role="heading" maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText color="textSecondary">{detail}</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
+          {detail}
+        </AppText>
       </View>
     </View>
   );
@@ -38,7 +40,7 @@ function DismissButton() {
   const { t } = useTranslation();
   return (
     <PanelButton
-      label={t('guidance.keepSpot')}
+      label={t('guidance.keepGoing')}
       variant="secondary"
       onPress={() => dispatchSessionEvent({ type: 'promptDismissed' })}
     />

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
 import type { SpotStatus } from '@/api/types';
@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 
 import { MuteButton } from './mute-button';
-import { Panel } from './panel';
+import { MAX_DETAIL_FONT_SCALE, Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { TargetBadges } from './target-badges';
 import type { Directions, RouteDirections } from '../lib/directions';
@@ -20,17 +20,16 @@ import { canPark } from '../lib/session-reducer';
 const CLOCK_INTERVAL_MS = 5_000;
 
 function RouteEstimate({ remainingMeters, remainingSeconds }: RouteDirections) {
-  const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormat();
-  const arrivalTime = new Date(useNow(CLOCK_INTERVAL_MS) + remainingSeconds * 1000);
+  const arrivalTime = format(useNow(CLOCK_INTERVAL_MS) + remainingSeconds * 1000, 'HH:mm');
 
   return (
     <View accessible style={styles.estimate}>
       <AppText variant="title" isTabular>
         {formatDuration(remainingSeconds)}
       </AppText>
-      <AppText color="textSecondary" isTabular>
-        {t('guidance.estimate', { distance: formatDistance(remainingMeters), arrivalTime })}
+      <AppText color="textSecondary" isTabular maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
+        {`${formatDistance(remainingMeters)} · ${arrivalTime}`}
       </AppText>
     </View>
   );
@@ -38,6 +37,7 @@ function RouteEstimate({ remainingMeters, remainingSeconds }: RouteDirections) {
 
 function Estimate({ directions }: { directions: Directions }) {
   const { formatDistance } = useFormat();
+  if (directions.type === 'locating') return null;
   if (directions.type === 'route') return <RouteEstimate {...directions} />;
   if (directions.type === 'straightLine') {
     return (
@@ -74,7 +74,12 @@ export function TripPanel({ session, directions, status }: TripPanelProps) {
       <View style={styles.header}>
         <View style={styles.texts}>
           <Estimate directions={directions} />
-          <AppText variant="bodyStrong" role="heading" numberOfLines={2}>
+          <AppText
+            variant="bodyStrong"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+          >
             {segment.streetName}
           </AppText>
         </View>
@@ -86,7 +91,7 @@ export function TripPanel({ session, directions, status }: TripPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
   estimate: {
     flexDirection: 'row',

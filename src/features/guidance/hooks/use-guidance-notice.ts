@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BannerProps } from '@/components/banner';
 import { useLocationAccess } from '@/features/location/hooks/use-location-access';
+import { useLocationStore } from '@/features/location/store';
 import { useIsOnline } from '@/hooks/use-device-state';
 import type { PositionFix } from '@/services/types';
 
@@ -11,7 +12,8 @@ import { isAccurateFix } from '../lib/deviation';
 /** Fixes come about once a second; ten missing in a row mean a tunnel or a lost signal. */
 const FIX_TIMEOUT_MS = 10_000;
 
-function useIsSignalWeak(fix: PositionFix | null): boolean {
+function useIsSignalWeak(): boolean {
+  const fix = useLocationStore((state) => state.fix);
   const [expiredFix, setExpiredFix] = useState<PositionFix | null>(null);
 
   useEffect(() => {
@@ -23,11 +25,11 @@ function useIsSignalWeak(fix: PositionFix | null): boolean {
 }
 
 /** Returns the most serious condition that degrades guidance. A driver has time to read one. */
-export function useGuidanceNotice(fix: PositionFix | null, isStale: boolean): BannerProps | null {
+export function useGuidanceNotice(isStale: boolean): BannerProps | null {
   const { t } = useTranslation();
   const { access, enableLocation } = useLocationAccess();
   const isOnline = useIsOnline();
-  const isSignalWeak = useIsSignalWeak(fix);
+  const isSignalWeak = useIsSignalWeak();
 
   if (access === 'approximate') {
     return {

@@ -7,6 +7,7 @@ import { useIsForeground } from '@/hooks/use-device-state';
 
 import { isActiveState, type GuidanceSession } from '../lib/session';
 import { dispatchSessionEvent, useGuidanceStore } from '../store';
+import { useUsableFix } from './use-usable-fix';
 
 /** A car covers about 40 m in this time, which can bring it into network or routing range. */
 const ROUTE_RETRY_DELAY_MS = 5_000;
@@ -33,7 +34,7 @@ async function requestRoute(api: Api, signal: AbortSignal): Promise<number> {
 export function useRouteRequests(session: GuidanceSession): void {
   const api = useApi();
   const isForeground = useIsForeground();
-  const hasFix = useLocationStore((state) => state.fix !== null);
+  const hasFix = useUsableFix() !== null;
   const needsRoute = isActiveState(session.state) && session.routeStatus !== 'ready';
 
   useQuery({

@@ -4,7 +4,7 @@ import { getRemainingPath } from './measured-route';
 import { getFollowedTracking, type GuidanceSession } from './session';
 
 /** The camera shows the next two junctions, then closes in on the bay. */
-const ZOOM = { driving: 17.3, arrived: 18 };
+const ZOOM = { driving: 17.3, arrived: 18.4 };
 const PITCH_DEGREES = 45;
 
 type MapScene = Pick<MapViewProps, 'camera' | 'route' | 'driver'>;

@@ -112,8 +112,7 @@ function getOffsetLimits(
   const elapsedSeconds = getElapsedSeconds(progress, fix);
   if (speed === null || elapsedSeconds > MAX_SPEED_VALIDITY_SECONDS) return turnOffsets;
 
-  const travelledMeters =
-    speed < MIN_MOVING_SPEED_METERS_PER_SECOND ? 0 : speed * elapsedSeconds;
+  const travelledMeters = speed < MIN_MOVING_SPEED_METERS_PER_SECOND ? 0 : speed * elapsedSeconds;
   return [...turnOffsets, progress.offsetMeters + CATCH_UP_FACTOR * travelledMeters];
 }
 

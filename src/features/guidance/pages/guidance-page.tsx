@@ -8,7 +8,6 @@ import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/icon-button';
 import { SPACING, type Palette } from '@/constants/design';
 import { useFeedPolling } from '@/features/feed/hooks/use-feed-polling';
-import { useLocationStore } from '@/features/location/store';
 import { useStyles } from '@/hooks/use-theme';
 
 import { ArrivalCard } from '../components/arrival-card';
@@ -18,13 +17,22 @@ import { ManeuverBanner } from '../components/maneuver-banner';
 import { NoAlternativePrompt, TakenPrompt } from '../components/prompt-panels';
 import { TripPanel } from '../components/trip-panel';
 import { useAnnouncements } from '../hooks/use-announcements';
+import { useCameraFollowing } from '../hooks/use-camera-following';
 import { useGuidanceNotice } from '../hooks/use-guidance-notice';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { useRouteRequests } from '../hooks/use-route-requests';
 import { useSessionLifecycle } from '../hooks/use-session-lifecycle';
 import { useTargetStatus } from '../hooks/use-target-status';
+import { useUsableFix } from '../hooks/use-usable-fix';
 import { getDirections, type Directions } from '../lib/directions';
 import type { GuidanceSession } from '../lib/session';
 import { useGuidanceStore } from '../store';
+
+/** The share of the visible map that is kept above the centred car, for the road ahead. */
+const LOOK_AHEAD_SHARE = 0.4;
+
+/** The panel scrolls rather than leave less of the map than this. */
+const MIN_MAP_HEIGHT = 80;
 
 interface BottomPanelProps {
   session: GuidanceSession;
@@ -43,36 +51,49 @@ function Guidance({ session }: { session: GuidanceSession }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [isFollowingCar, setIsFollowingCar] = useState(true);
+  const isCompact = useIsCompact();
+  const { isFollowingCar, pauseFollowing, resumeFollowing } = useCameraFollowing();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [mapHeight, setMapHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
-  const fix = useLocationStore((state) => state.fix);
+  const fix = useUsableFix();
   const directions = getDirections(session, fix);
   const { status, isStale } = useTargetStatus(session.targetSpotId);
-  const notice = useGuidanceNotice(fix, isStale);
+  const notice = useGuidanceNotice(isStale);
   useFeedPolling();
   useSessionLifecycle(session);
   useRouteRequests(session);
   useAnnouncements(session, directions);
+
+  // A notice with an action says what guidance is waiting for, which a spinner would not.
+  const isBlocked = !fix && notice?.action !== undefined;
 
   return (
     <View style={styles.screen}>
       <GuidanceMap
         session={session}
         fix={fix}
-        padding={{ top: headerHeight, bottom: panelHeight }}
+        padding={{ top: headerHeight + LOOK_AHEAD_SHARE * mapHeight, bottom: panelHeight }}
         isFollowingCar={isFollowingCar}
-        onCameraGesture={() => setIsFollowingCar(false)}
+        onCameraGesture={pauseFollowing}
       />
       <View
         style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
-        <ManeuverBanner directions={directions} />
+        {!isBlocked && (
+          <ManeuverBanner
+            directions={directions}
+            isCondensed={isCompact && session.state === 'arrived'}
+          />
+        )}
         {notice && <Banner {...notice} />}
       </View>
-      <View style={styles.mapControls}>
+      <View
+        style={styles.mapControls}
+        onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}
+      >
         {!isFollowingCar && (
           <IconButton
             icon="navigate"
@@ -80,7 +101,7 @@ function Guidance({ session }: { session: GuidanceSession }) {
             color="accentText"
             variant="floating"
             size="driving"
-            onPress={() => setIsFollowingCar(true)}
+            onPress={resumeFollowing}
           />
         )}
       </View>
@@ -106,6 +127,7 @@ const createStyles = (colors: Palette) =>
     header: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
     mapControls: {
       flexGrow: 1,
+      minHeight: MIN_MAP_HEIGHT,
       alignItems: 'flex-end',
       justifyContent: 'flex-end',
       padding: SPACING.sm,

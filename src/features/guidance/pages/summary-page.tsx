@@ -8,13 +8,14 @@ import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FadeIn } from '@/components/fade-in';
-import { Icon } from '@/components/icon';
-import { RADIUS, SPACING, type Palette } from '@/constants/design';
+import { SPACING, type Palette } from '@/constants/design';
 import { useTripStore } from '@/features/map/store';
 import { SpotConditionBadge } from '@/features/spots/components/spot-badges';
 import { useStyles } from '@/hooks/use-theme';
 
+import { ParkedMark } from '../components/parked-mark';
 import { SummaryFacts } from '../components/summary-facts';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { useGuidanceStore } from '../store';
 
 /** The trip is over: the map ranks around the driver again, and the parked spot is not kept. */
@@ -27,6 +28,7 @@ export function SummaryPage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   // A copy, so that the screen keeps its content while it slides away.
   const [summary] = useState(() => useGuidanceStore.getState().summary);
@@ -46,12 +48,8 @@ export function SummaryPage() {
     >
       <ScrollView focusable contentContainerStyle={styles.content}>
         <FadeIn style={styles.hero}>
-          <View style={styles.halo}>
-            <View style={styles.mark}>
-              <Icon name="checkmark" size={44} color="surface" />
-            </View>
-          </View>
-          <AppText variant="display" role="heading" style={styles.centered}>
+          <ParkedMark size={isCompact ? 64 : 112} />
+          <AppText variant={isCompact ? 'title' : 'display'} role="heading" style={styles.centered}>
             {t('guidance.summary.title')}
           </AppText>
           <View accessible style={styles.address}>
@@ -91,9 +89,7 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.md },
-    hero: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.md },
-    halo: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.successTint },
-    mark: { padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.success },
+    hero: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
     address: { gap: 2 },
     centered: { textAlign: 'center' },
     doneButton: { marginHorizontal: SPACING.md, marginTop: SPACING.xs },
