@@ -26,6 +26,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
 
 interface ToastOptions {
   tone?: Tone;
+  /** Applies to a toast without an action. */
+  position?: 'top-center' | 'center';
   action?: { label: string; onPress: () => void };
 }
 
@@ -44,7 +46,10 @@ export function ToastHost() {
 }
 
 /** Shows and announces `message`. */
-export function showToast(message: string, { tone = 'accent', action }: ToastOptions = {}): void {
+export function showToast(
+  message: string,
+  { tone = 'accent', position, action }: ToastOptions = {},
+): void {
   // Repeating a message replaces its toast, unless it has an action of its own to keep.
   const id = toast.custom(
     <ToastCard
@@ -62,7 +67,7 @@ export function showToast(message: string, { tone = 'accent', action }: ToastOpt
     />,
     action
       ? { toasterId: ACTION_TOASTER_ID, duration: DURATION_WITH_ACTION_MS }
-      : { id: message, duration: DURATION_MS },
+      : { id: message, position, duration: DURATION_MS },
   );
   AccessibilityInfo.announceForAccessibility(message);
 }
