@@ -4,10 +4,19 @@ import type { LatLng } from '@/lib/geometry';
 import type { Services } from '@/services/types';
 
 import type { paths } from './schema';
-import type { AnalyticsEventName, DistancesRequest, FeedResponse, Route } from './types';
+import type {
+  AnalyticsEventName,
+  DistancesBySpotId,
+  DistancesRequest,
+  FeedResponse,
+  Route,
+} from './types';
 
 /** Covers the whole exchange, body included. */
 export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** The server's limit, which a dense area can exceed when most of its spots are free. */
+const MAX_SPOT_IDS_PER_REQUEST = 2_000;
 
 /** The API answered with an error status. The message never contains the request's parameters. */
 export class ApiError extends Error {
@@ -76,12 +85,18 @@ export function createApi({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fetch'>)
 
     async fetchDistances(request: DistancesRequest, callerSignal?: AbortSignal) {
       // An origin is often a PositionFix, whose other fields must stay on the device.
-      const body = { ...request, origin: { lat: request.origin.lat, lng: request.origin.lng } };
-      const { distancesMeters } = await sendRequest(
-        (signal) => client.POST('/distances', { body, signal }),
-        callerSignal,
-      );
-      return distancesMeters;
+      const origin = { lat: request.origin.lat, lng: request.origin.lng };
+      const distances: DistancesBySpotId = {};
+      for (let start = 0; start < request.spotIds.length; start += MAX_SPOT_IDS_PER_REQUEST) {
+        const spotIds = request.spotIds.slice(start, start + MAX_SPOT_IDS_PER_REQUEST);
+        const body = { ...request, origin, spotIds };
+        const { distancesMeters } = await sendRequest(
+          (signal) => client.POST('/distances', { body, signal }),
+          callerSignal,
+        );
+        Object.assign(distances, distancesMeters);
+      }
+      return distances;
     },
 
     async sendEvent(eventName: AnalyticsEventName) {

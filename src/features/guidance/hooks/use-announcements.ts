@@ -45,7 +45,8 @@ export function useAnnouncements(session: GuidanceSession, directions: Direction
   });
 
   useAnnouncement(session.takenPrompt === 'open' ? session.targetSpotId : null, () => {
-    showToast(t('guidance.taken.toast'), { tone: 'danger' });
+    // At the top, the toast would cover the next maneuver.
+    showToast(t('guidance.taken.toast'), { tone: 'danger', position: 'center' });
     haptics.playWarning();
     speakText(t('guidance.taken.title'));
     trackEvent('targetTaken');
