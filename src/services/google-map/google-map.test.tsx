@@ -254,3 +254,10 @@ it("styles Google's map from the current palette, without business labels", () =
     ]),
   });
 });
+
+it('gives iOS a maximum zoom above the minimum', () => {
+  renderMap();
+
+  const { minZoomLevel, maxZoomLevel } = getProps('native-map');
+  expect(maxZoomLevel).toBeGreaterThan(minZoomLevel);
+});

@@ -23,6 +23,8 @@ const INITIAL_CAMERA: Camera = {
 
 /** Shows all of France. */
 const MIN_ZOOM = 5;
+/** Required with a minimum: iOS's native default is 0, not the documented 20. */
+const MAX_ZOOM = 20;
 
 /** Just under the interval between fixes, so that following the car looks continuous. Android only. */
 const CAMERA_ANIMATION_MS = 900;
@@ -79,6 +81,7 @@ export function GoogleMap({
       userInterfaceStyle={scheme}
       initialCamera={INITIAL_CAMERA}
       minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
       // Android can crash if the padding is set before the map is ready.
       mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       // `padding` already includes the safe area.

@@ -57,8 +57,7 @@ export function DriverMarker({ driver, mapHeadingDegrees }: DriverMarkerProps) {
       <Marker
         coordinate={coordinate}
         {...getImageProps(headingDegrees === null ? DRIVER_IMAGES.dot : DRIVER_IMAGES.arrow)}
-        // Relative to the screen: `flat`, which would make it relative to north, is missing
-        // from the marker's Android codegen spec.
+        // A marker that is not `flat` rotates relative to the screen, not to north.
         rotation={headingDegrees === null ? 0 : (headingDegrees - mapHeadingDegrees + 360) % 360}
         zIndex={MARKER_Z_INDEX.driver}
         tappable={false}
