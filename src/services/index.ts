@@ -1,4 +1,4 @@
-import { Appearance, Linking } from 'react-native';
+import { Appearance } from 'react-native';
 
 import { getApiUrl } from './api-url';
 import { watchConnectivity } from './connectivity';
@@ -10,6 +10,7 @@ import { locationProvider } from './location';
 import { createNotifier } from './notifier';
 import { speechSynthesizer } from './speech';
 import { openDatabase } from './sqlite';
+import { openSettings } from './system-settings';
 import type { Services } from './types';
 
 export function createDeviceServices(): Services {
@@ -25,7 +26,7 @@ export function createDeviceServices(): Services {
     watchConnectivity,
     watchForeground,
     keepScreenAwake,
-    openSettings: () => Linking.openSettings(),
+    openSettings,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };

@@ -21,11 +21,13 @@ export interface Services {
   watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
   /** Prevents the screen from sleeping until the returned function is called. */
   keepScreenAwake: () => Unsubscribe;
-  /** Opens the app's page in the system settings. */
-  openSettings: () => Promise<void>;
+  openSettings: (page: SettingsPage) => Promise<void>;
   /** Applies the appearance setting to native controls such as the keyboard and the picker. */
   setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
 }
+
+/** A page of the system settings. */
+export type SettingsPage = 'app' | 'locationServices';
 
 export type SqlValue = string | number | null;
 

@@ -34,7 +34,8 @@ export function useLocationAccess(): LocationAccessControls {
   }
 
   function enableLocation() {
-    void (access === 'undetermined' ? requestAccess() : openSettings());
+    if (access === 'undetermined') void requestAccess();
+    else void openSettings(access === 'servicesOff' ? 'locationServices' : 'app');
   }
 
   return { access, requestAccess, enableLocation };

@@ -33,7 +33,7 @@ export function AlertsSwitch({ isOn, onChange }: AlertsSwitchProps) {
           icon="notifications-off-outline"
           title={t('preferences.alerts.deniedTitle')}
           message={t('preferences.alerts.deniedMessage')}
-          action={{ label: t('common.openSettings'), onPress: openSettings }}
+          action={{ label: t('common.openSettings'), onPress: () => openSettings('app') }}
         />
       )}
     </>
