@@ -11,7 +11,7 @@ const DEVICE_IMPORTS = {
   message: 'Only src/services may import a device library; call useServices() instead.',
 };
 const IMPURE_IMPORTS = {
-  regex: '^(react|expo|zustand|@tanstack|@/api/(client|requests)|@/db)|/(hooks|store|repository)',
+  regex: '^(react|expo|zustand|@tanstack|@/api/client|@/db)|/(hooks|store|repository)',
   allowTypeImports: true,
   message: "A feature's lib/ is pure: no React, store or I/O.",
 };

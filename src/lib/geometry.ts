@@ -63,3 +63,12 @@ export function getPolygonDistanceMeters(position: LatLng, rings: PolygonRings):
   );
   return Math.max(0, signedDistanceMeters);
 }
+
+/** Coverage ends on street centre lines, so a car on a boundary street can be just outside it. */
+const COVERAGE_MARGIN_METERS = 50;
+
+export function isNearCoverage(position: LatLng, coverage: Coverage): boolean {
+  return coverage.some(
+    (rings) => getPolygonDistanceMeters(position, rings) <= COVERAGE_MARGIN_METERS,
+  );
+}

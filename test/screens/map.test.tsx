@@ -131,6 +131,16 @@ describe('route distances', () => {
     expect(screen.getByText('Standard · 640 m')).toBeOnTheScreen();
   });
 
+  it('give way to the straight line when the driver moves on while polls fail', async () => {
+    const { server, location } = await renderApp();
+    server.faults.feed = 500;
+    await advanceTime(16_000);
+
+    await applyChange(() => location.moveTo(buildPosition(250)));
+
+    expect(screen.getByText('Standard · 50 m')).toBeOnTheScreen();
+  });
+
   it('send the position and none of the rest of the fix', async () => {
     const { server } = await renderApp();
 
@@ -187,6 +197,17 @@ describe('camera', () => {
     await applyChange(() => location.moveTo(buildPosition(200)));
 
     expect(getMapProps().camera).toBeNull();
+  });
+
+  it('frames a spot again when it is reopened after a gesture', async () => {
+    await renderApp();
+    await pressControl(/Suggestion 1/);
+    await applyChange(() => getMapProps().onCameraGesture());
+    await pressControl('Back');
+
+    await pressControl(/Suggestion 1/);
+
+    expect(getMapProps().camera?.type).toBe('center');
   });
 
   it('follows again after "Recentre"', async () => {

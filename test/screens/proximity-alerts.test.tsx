@@ -280,12 +280,12 @@ describe('tapping an alert', () => {
     expect(listShownSpotIds()).toEqual(['spot-2']);
   });
 
-  it('opens the map if the alert is from an earlier launch', async () => {
+  it("shows the zone's best spot if the alert is from an earlier launch", async () => {
     const device = await launchFarAway();
     await pressControl('Saved');
 
     await applyChange(() => device.notifier.taps.emit('zone-1'));
 
-    expect(listShownSpotIds()).toEqual([]);
+    expect(listShownSpotIds()).toEqual(['spot-1']);
   });
 });

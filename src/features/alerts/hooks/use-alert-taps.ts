@@ -2,23 +2,27 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useFeedStore } from '@/features/feed/store';
 import { useGuidanceStore } from '@/features/guidance/store';
-import { findBestSpotOnSegment } from '@/features/map/lib/segment-lines';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
+import { findBestSpot } from '@/features/spots/lib/best-spot';
 import type { SpotFilter } from '@/features/spots/lib/eligibility';
 import { useServices } from '@/hooks/use-dependencies';
 import { useShowMap } from '@/hooks/use-show-map';
 
 import { useAlertStore } from '../store';
 
-/** Returns the spot that the zone's alert named or, if it was taken since, another on its street. */
+/**
+ * Returns the spot that the zone's alert named or, if it was taken since, another on its street.
+ * That spot is not stored, so an alert from an earlier launch gets the zone's best spot.
+ */
 function findAlertedSpotId(zoneId: string, filter: SpotFilter): string | undefined {
   const { lastAlert } = useAlertStore.getState();
   const { feed } = useFeedStore.getState();
-  if (!feed || lastAlert?.zoneId !== zoneId) return undefined;
+  if (!feed) return undefined;
 
-  const spot = feed.spots.get(lastAlert.spotId);
-  if (spot?.status !== 'taken') return spot?.id;
-  return (findBestSpotOnSegment(feed, spot.segmentId, filter) ?? spot).id;
+  const spot = lastAlert?.zoneId === zoneId ? feed.spots.get(lastAlert.spotId) : undefined;
+  if (!spot) return findBestSpot(feed, filter, (segment) => segment.zoneId === zoneId)?.id;
+  if (spot.status !== 'taken') return spot.id;
+  return (findBestSpot(feed, filter, ({ id }) => id === spot.segmentId) ?? spot).id;
 }
 
 /** Shows a tapped alert's street on the map, unless that would interrupt guidance. */

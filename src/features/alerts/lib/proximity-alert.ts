@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Feed } from '@/features/feed/lib/feed';
+import { isUsableFix } from '@/features/location/lib/position-fix';
 import { isEligible, type SpotFilter } from '@/features/spots/lib/eligibility';
 import type { MeasuredSpot } from '@/features/spots/lib/ranking';
 import { resolveSpot } from '@/features/spots/lib/resolve-spot';
@@ -10,8 +11,6 @@ import type { NotificationText, PositionFix } from '@/services/types';
 
 /** From the driver to the zone's polygon. */
 const ALERT_RADIUS_METERS = 300;
-/** A fix that is vaguer than a third of the radius, as approximate ones are, proves no proximity. */
-const MAX_ACCURACY_METERS = 100;
 
 export interface ProximityAlert {
   /** Every zone that qualifies. They share one notification, and all start their cooldown. */
@@ -32,7 +31,7 @@ export function findProximityAlert(
   feed: Feed,
   { fix, filter, serverNowMs, excludedZoneIds }: AlertQuery,
 ): ProximityAlert | null {
-  if ((fix.accuracyMeters ?? 0) > MAX_ACCURACY_METERS) return null;
+  if (!isUsableFix(fix)) return null;
 
   const nearbyZoneIds = [...feed.zones.values()]
     .filter(({ id }) => !excludedZoneIds.includes(id))

@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type PressableProps,
-} from 'react-native';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import type { AddressSuggestion } from '@/api/types';
 import { AppText } from '@/components/app-text';
@@ -14,14 +8,13 @@ import { IconTile } from '@/components/icon-tile';
 import { Skeleton } from '@/components/skeleton';
 import type { Tone } from '@/components/tones';
 import { SPACING, type Palette } from '@/constants/design';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
 import { getAddressDetail } from '../lib/search';
 
 const TILE_SIZE = 36;
-/** Above this text scale, a street name needs the width of the decorative tile. */
-const MAX_FONT_SCALE_WITH_TILE = 1.5;
 
 interface DestinationRowProps extends Omit<PressableProps, 'children' | 'style'> {
   destination: AddressSuggestion;
@@ -39,7 +32,8 @@ export function DestinationRow({
   ...pressableProps
 }: DestinationRowProps) {
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  // In large text, a street name needs the width of the decorative tile.
+  const isLargeText = useIsLargeText();
   const detail = getAddressDetail(destination);
 
   return (
@@ -49,9 +43,7 @@ export function DestinationRow({
       style={({ pressed }) => joinStyles(styles, 'row', { pressed })}
       {...pressableProps}
     >
-      {fontScale <= MAX_FONT_SCALE_WITH_TILE && (
-        <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
-      )}
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={TILE_SIZE} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{destination.label}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,6 @@
 import type { Feed } from './feed';
 
-export const STALE_AFTER_MS = 120_000;
+const STALE_AFTER_MS = 120_000;
 
 /**
  * Estimates the server's clock from the time elapsed since a response, so that an offset in the

@@ -4,13 +4,14 @@ import { showToast } from '@/components/toast';
 import { getReliableHeadingDegrees } from '@/features/location/lib/position-fix';
 import { useLocationStore } from '@/features/location/store';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
+import { findBestSpot } from '@/features/spots/lib/best-spot';
 import type { ResolvedSpot } from '@/features/spots/lib/resolve-spot';
 import { useServices } from '@/hooks/use-dependencies';
 import { useTheme } from '@/hooks/use-theme';
 import type { MapPin, MapViewProps } from '@/services/types';
 
 import type { MapState } from '../hooks/use-map-state';
-import { buildSegmentLines, findBestSpotOnSegment } from '../lib/segment-lines';
+import { buildSegmentLines } from '../lib/segment-lines';
 
 const RANK_IMAGES = ['rank1', 'rank2', 'rank3'] as const;
 const DESTINATION_PIN_ID = 'destination';
@@ -61,7 +62,7 @@ export function AvailabilityMap({
   function handleSegmentPress(segmentId: string) {
     const segment = feed?.segments.get(segmentId);
     if (!feed || !segment) return;
-    const spot = findBestSpotOnSegment(feed, segmentId, filter);
+    const spot = findBestSpot(feed, filter, ({ id }) => id === segmentId);
     if (spot) onSelectSpot(spot.id);
     else showToast(t('map.noSpotOnSegment', { street: segment.streetName }));
   }

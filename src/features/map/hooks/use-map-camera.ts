@@ -11,6 +11,8 @@ export function useMapCamera(state: MapState, selectedSpot: Spot | undefined) {
   const subjectKey = selectedSpot?.id ?? state.destination?.address ?? 'driver';
   const [releasedSubjectKey, setReleasedSubjectKey] = useState<string | null>(null);
   const isFollowing = releasedSubjectKey !== subjectKey;
+  // Returning to an earlier subject frames it again too.
+  if (isFollowing && releasedSubjectKey !== null) setReleasedSubjectKey(null);
 
   const camera = useStableValue(
     getMapCamera({

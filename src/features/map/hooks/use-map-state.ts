@@ -4,8 +4,8 @@ import { useFeedStore } from '@/features/feed/store';
 import { useLocationAccess } from '@/features/location/hooks/use-location-access';
 import { useSettledPosition } from '@/features/location/hooks/use-settled-position';
 import { useIsOnline } from '@/hooks/use-device-state';
+import { isNearCoverage } from '@/lib/geometry';
 
-import { isOutsideCoverage } from '../lib/camera';
 import { useTripStore } from '../store';
 import { useSuggestions } from './use-suggestions';
 
@@ -24,7 +24,13 @@ export function useMapState() {
   const position = useSettledPosition(SETTLE_DISTANCE_METERS);
   // An approximate position can be kilometres off, which is no base for distances or guidance.
   const driver = access === 'precise' ? position : null;
-  const suggestions = useSuggestions({ feed, driver, destination, serverNowMs });
+  const suggestions = useSuggestions({
+    feed,
+    driver,
+    destination,
+    serverNowMs,
+    isApiAvailable: isOnline && !isFeedFailing,
+  });
 
   return {
     feed,
@@ -35,7 +41,7 @@ export function useMapState() {
     destination,
     anchor: destination ?? driver,
     isAnchorOutsideCoverage:
-      !destination && driver !== null && feed !== null && isOutsideCoverage(driver, feed.coverage),
+      !destination && driver !== null && feed !== null && !isNearCoverage(driver, feed.coverage),
     suggestions,
     canGuide: isOnline && access === 'precise',
   };

@@ -4,12 +4,11 @@ import { useState } from 'react';
 
 import type { TravelMode } from '@/api/types';
 import { useFeedStore } from '@/features/feed/store';
+import type { Measurement } from '@/features/spots/lib/ranking';
 import { useApi } from '@/hooks/use-dependencies';
-import { useIsOnline } from '@/hooks/use-device-state';
 import type { LatLng } from '@/lib/geometry';
 
 import { planMeasurement } from '../lib/distance-table';
-import type { Measurement } from '../lib/suggestions';
 
 interface DistanceQuery {
   travelMode: TravelMode;
@@ -18,6 +17,8 @@ interface DistanceQuery {
   spotIds: string[];
   /** Identifies the trip. A new value discards the table and allows a request at once. */
   tripKey: string | undefined;
+  /** False offline and while polls fail, when no request is made. */
+  isApiAvailable: boolean;
 }
 
 /** Measures route distances from `origin`, with at most one request a poll. */
@@ -27,16 +28,16 @@ export function useRouteDistances({
   headingDegrees,
   spotIds,
   tripKey,
+  isApiAvailable,
 }: DistanceQuery): { measurement: Measurement | null; isPending: boolean } {
   const api = useApi();
-  const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();
   const pollTimeMs = useFeedStore((state) => state.feed?.receivedAtMs);
   const [result, setResult] = useState<{ tripKey: string | undefined; table: Measurement }>();
 
   const table = result && result.tripKey === tripKey ? result.table : null;
   const plan = origin && planMeasurement(table, origin, spotIds);
-  const isRequestNeeded = isOnline && plan !== null && plan.missingSpotIds.length > 0;
+  const isRequestNeeded = isApiAvailable && plan !== null && plan.missingSpotIds.length > 0;
 
   useQuery({
     queryKey: ['distances', travelMode, tripKey, pollTimeMs],
@@ -59,8 +60,8 @@ export function useRouteDistances({
     staleTime: Infinity,
   });
 
-  // Online, an outdated table is replaced within a poll; offline, it only holds near its origin.
-  const usableTable = isOnline ? table : plan?.baseTable;
+  // An outdated table is replaced within a poll. Without the API it only holds near its origin.
+  const usableTable = isApiAvailable ? table : plan?.baseTable;
   return {
     measurement: origin && { origin, distances: usableTable?.distances ?? {} },
     isPending: isRequestNeeded && table === null,

@@ -13,6 +13,7 @@ interface SuggestionInputs {
   driver: PositionFix | null;
   destination: AddressSuggestion | null;
   serverNowMs: number;
+  isApiAvailable: boolean;
 }
 
 /** Returns the best spots around the anchor, or null while they cannot be ranked yet. */
@@ -21,6 +22,7 @@ export function useSuggestions({
   driver,
   destination,
   serverNowMs,
+  isApiAvailable,
 }: SuggestionInputs): Suggestion[] | null {
   const preferences = usePreferences();
   const anchor = destination ?? driver;
@@ -34,12 +36,14 @@ export function useSuggestions({
     headingDegrees: driver && getReliableHeadingDegrees(driver),
     spotIds,
     tripKey,
+    isApiAvailable,
   });
   const walking = useRouteDistances({
     travelMode: 'walking',
     origin: destination,
     spotIds,
     tripKey,
+    isApiAvailable,
   });
 
   if (!feed || !anchor || driving.isPending || walking.isPending) return null;

@@ -1,25 +1,11 @@
 import { destination as movePoint } from '@turf/destination';
 
-import {
-  getPolygonDistanceMeters,
-  toGeoJsonPosition,
-  toLatLng,
-  type Coverage,
-  type LatLng,
-} from '@/lib/geometry';
+import { toGeoJsonPosition, toLatLng, type Coverage, type LatLng } from '@/lib/geometry';
 import type { MapCamera } from '@/services/types';
 
-/** Coverage ends on street centre lines; a car on a boundary street still counts as inside. */
-const COVERAGE_MARGIN_METERS = 50;
 /** From the anchor to a corner of the smallest frame, which still shows the streets around it. */
 const MIN_FRAME_RADIUS_METERS = 120;
 const SPOT_ZOOM = 17.5;
-
-export function isOutsideCoverage(position: LatLng, coverage: Coverage): boolean {
-  return coverage.every(
-    (rings) => getPolygonDistanceMeters(position, rings) > COVERAGE_MARGIN_METERS,
-  );
-}
 
 function getFrameCorners(anchor: LatLng): LatLng[] {
   return [45, 225].map((bearingDegrees) => {

@@ -1,6 +1,5 @@
+import type { Measurement } from '@/features/spots/lib/ranking';
 import { getDistanceMeters, type LatLng } from '@/lib/geometry';
-
-import type { Measurement } from './suggestions';
 
 /** Route distances are measured again once their origin has moved this far. */
 const MAX_ORIGIN_DRIFT_METERS = 100;

@@ -1,4 +1,3 @@
-import type { Spot } from '@/api/types';
 import type { Palette } from '@/constants/design';
 import type { Feed } from '@/features/feed/lib/feed';
 import { isStale } from '@/features/feed/lib/freshness';
@@ -16,29 +15,29 @@ export const AVAILABILITY_STYLES = {
   none: { color: 'neutral', width: 2 },
 } as const;
 
-export function getAvailabilityLevel(freeCount: number): AvailabilityLevel {
+function getAvailabilityLevel(freeCount: number): AvailabilityLevel {
   if (freeCount >= 3) return 'high';
   return freeCount >= 1 ? 'low' : 'none';
 }
 
-/** Returns the free spots that this driver can use, by segment id. */
-export function groupFreeSpots(feed: Feed, filter: SpotFilter): Map<string, Spot[]> {
-  const spotsBySegmentId = new Map<string, Spot[]>();
+/** Counts the free spots that this driver can use, by segment id. */
+function countFreeSpots(feed: Feed, filter: SpotFilter): Map<string, number> {
+  const freeCounts = new Map<string, number>();
   for (const spot of feed.spots.values()) {
     if (spot.status !== 'free' || !isEligible(spot, filter)) continue;
-    spotsBySegmentId.set(spot.segmentId, [...(spotsBySegmentId.get(spot.segmentId) ?? []), spot]);
+    freeCounts.set(spot.segmentId, (freeCounts.get(spot.segmentId) ?? 0) + 1);
   }
-  return spotsBySegmentId;
+  return freeCounts;
 }
 
 export function buildSegmentLines(
   feed: Feed,
   { filter, colors, serverNowMs }: { filter: SpotFilter; colors: Palette; serverNowMs: number },
 ): MapSegment[] {
-  const freeSpots = groupFreeSpots(feed, filter);
+  const freeCounts = countFreeSpots(feed, filter);
 
   return [...feed.segments.values()].map(({ id, geometry, updatedAt }) => {
-    const style = AVAILABILITY_STYLES[getAvailabilityLevel(freeSpots.get(id)?.length ?? 0)];
+    const style = AVAILABILITY_STYLES[getAvailabilityLevel(freeCounts.get(id) ?? 0)];
     return {
       id,
       geometry,
@@ -47,14 +46,4 @@ export function buildSegmentLines(
       isHatched: isStale(Date.parse(updatedAt), serverNowMs),
     };
   });
-}
-
-/** Returns the spot that a tap on a segment opens: its most probable free, eligible one. */
-export function findBestSpotOnSegment(
-  feed: Feed,
-  segmentId: string,
-  filter: SpotFilter,
-): Spot | undefined {
-  const freeSpots = groupFreeSpots(feed, filter).get(segmentId) ?? [];
-  return freeSpots.sort((first, second) => second.probability - first.probability)[0];
 }

@@ -1,9 +1,13 @@
-import type { DistancesBySpotId } from '@/api/types';
 import type { Feed } from '@/features/feed/lib/feed';
 import type { Strategy } from '@/features/preferences/lib/preferences';
 import { isNearAnchor } from '@/features/spots/lib/candidates';
 import { isEligible, type SpotFilter } from '@/features/spots/lib/eligibility';
-import { getSpotDistanceMeters, rankSpots, type MeasuredSpot } from '@/features/spots/lib/ranking';
+import {
+  getSpotDistanceMeters,
+  rankSpots,
+  type MeasuredSpot,
+  type Measurement,
+} from '@/features/spots/lib/ranking';
 import type { ResolvedSpot } from '@/features/spots/lib/resolve-spot';
 import type { LatLng } from '@/lib/geometry';
 
@@ -14,12 +18,6 @@ export interface Suggestion extends MeasuredSpot {
   drivingMeters: number | null;
   /** Null without a destination. */
   walkingMeters: number | null;
-}
-
-/** An origin with the route distances measured from it. */
-export interface Measurement {
-  origin: LatLng;
-  distances: DistancesBySpotId;
 }
 
 interface SuggestionOptions {

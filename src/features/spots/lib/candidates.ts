@@ -5,7 +5,7 @@ import { getDistanceMeters, type LatLng } from '@/lib/geometry';
 import { isEligible, type SpotFilter } from './eligibility';
 import { resolveSpot, type ResolvedSpot } from './resolve-spot';
 
-export const CANDIDATE_RADIUS_METERS = 800;
+const CANDIDATE_RADIUS_METERS = 800;
 
 export function isNearAnchor(spot: Spot, anchor: LatLng): boolean {
   return getDistanceMeters(anchor, spot) <= CANDIDATE_RADIUS_METERS;

@@ -16,6 +16,12 @@ const SCORE_TOLERANCE = 1e-9;
 /** 4.5 km/h, an ordinary pace in town. */
 const WALKING_SPEED_METERS_PER_SECOND = 1.25;
 
+/** An origin with the route distances measured from it. */
+export interface Measurement {
+  origin: LatLng;
+  distances: DistancesBySpotId;
+}
+
 export interface MeasuredSpot extends ResolvedSpot {
   distanceMeters: number;
 }
