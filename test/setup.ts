@@ -35,11 +35,17 @@ jest.mock('zustand', () => {
 setUpTests();
 
 // Node's own implementation ignores fake timers. This is what Expo installs on a phone.
+const { timeout: createNodeTimeoutSignal } = AbortSignal;
 AbortSignal.timeout = (delayMs) => {
   const controller = new AbortController();
   setTimeout(() => controller.abort(), delayMs).unref?.();
   return controller.signal;
 };
+
+// Every test file in a Jest worker shares the AbortSignal class.
+afterAll(() => {
+  AbortSignal.timeout = createNodeTimeoutSignal;
+});
 
 afterEach(async () => {
   cleanup();
