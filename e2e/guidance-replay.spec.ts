@@ -55,7 +55,7 @@ test.describe('guidance on routes from the API', { tag: '@real-data' }, () => {
       );
       expect(correctCount / DRIVE_COUNT).toBeGreaterThanOrEqual(0.99);
       expect(rerouteCount / DRIVE_COUNT).toBeLessThanOrEqual(0.01);
-      expect(keptCardCount).toBeGreaterThanOrEqual(correctCount);
+      expect(keptCardCount).toBe(DRIVE_COUNT);
     });
 
     test(`wrong turns with ${noiseName} GPS noise reroute`, async ({ stack }) => {

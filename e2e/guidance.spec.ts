@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { getFinalBearingDegrees } from '@/features/guidance/lib/arrival-side';
 import { getAngleDifferenceDegrees } from '@/lib/geometry';
 
@@ -25,6 +27,13 @@ async function findNorthboundTrip(apiUrl: string): Promise<Trip> {
     if (isNorthbound && isEastOfStreet && Math.abs(distanceMeters - 40) < 3) return trip;
   }
   throw new Error('The dataset has no northbound street with an even spot on its east side');
+}
+
+function listStoredTargetIds(page: Page): Promise<unknown[]> {
+  return page.evaluate(async () => {
+    const { execute } = await window.preview.openDatabase();
+    return (await execute('SELECT target_spot_id FROM guidance_sessions', [])).flat();
+  });
 }
 
 test('a driver goes from "Go" to "I parked"', { tag: '@real-data' }, async ({ page, app }) => {
@@ -117,6 +126,7 @@ test('an interrupted session resumes after a restart', async ({ page, app, feed 
   await startDistantGuidance({ page, app, feed }, 2);
   await waitForRouteToTarget(app);
   const spotId = await getTargetSpotId(app);
+  await expect.poll(() => listStoredTargetIds(page)).toEqual([spotId]);
 
   await app.restart();
   await getButton(page, 'Resume').click();

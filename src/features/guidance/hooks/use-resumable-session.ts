@@ -29,6 +29,8 @@ export function useResumableSession(): ResumableSession | null {
   const queryClient = useQueryClient();
   const openSession = useOpenSession();
   const feed = useFeedStore((state) => state.feed);
+  // A cached feed can have lost rows, so only a polled one proves that the spot is gone.
+  const hasPolled = useFeedStore((state) => state.pollCursor !== undefined);
   const { data: storedSession } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => loadResumableSession(database, Date.now()),
@@ -36,7 +38,7 @@ export function useResumableSession(): ResumableSession | null {
   });
 
   const target = storedSession && findTarget(feed, storedSession.targetSpotId);
-  const isTargetGone = Boolean(storedSession && feed && !target);
+  const isTargetGone = Boolean(storedSession && hasPolled && !target);
 
   useEffect(() => {
     if (isTargetGone) discardSession(database, queryClient);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/icon-button';
 import { SPACING, type Palette } from '@/constants/design';
 import { useFeedPolling } from '@/features/feed/hooks/use-feed-polling';
+import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { useStyles } from '@/hooks/use-theme';
 
 import { ArrivalCard } from '../components/arrival-card';
@@ -53,9 +53,9 @@ function Guidance({ session }: { session: GuidanceSession }) {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const { isFollowingCar, pauseFollowing, resumeFollowing } = useCameraFollowing();
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [mapHeight, setMapHeight] = useState(0);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [headerHeight, measureHeader] = useLayoutHeight();
+  const [mapHeight, measureMap] = useLayoutHeight();
+  const [panelHeight, measurePanel] = useLayoutHeight();
 
   const fix = useUsableFix();
   const directions = getDirections(session, fix);
@@ -80,7 +80,7 @@ function Guidance({ session }: { session: GuidanceSession }) {
       />
       <View
         style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
-        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        onLayout={measureHeader}
       >
         {!isBlocked && (
           <ManeuverBanner
@@ -90,10 +90,7 @@ function Guidance({ session }: { session: GuidanceSession }) {
         )}
         {notice && <Banner {...notice} />}
       </View>
-      <View
-        style={styles.mapControls}
-        onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.mapControls} onLayout={measureMap}>
         {!isFollowingCar && (
           <IconButton
             icon="navigate"
@@ -105,10 +102,7 @@ function Guidance({ session }: { session: GuidanceSession }) {
           />
         )}
       </View>
-      <View
-        style={styles.panel}
-        onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.panel} onLayout={measurePanel}>
         <BottomPanel session={session} directions={directions} status={status} />
       </View>
       <ExitDialog />
