@@ -40,6 +40,8 @@ def test_every_missing_setting_is_named(load_with):
         ("MAX_REQUESTS_PER_MINUTE", "-1"),
         ("CORS_ORIGINS", "localhost:8081"),
         ("CORS_ORIGINS", "http://localhost:8081/"),
+        ("FEED_BOUNDS", "41,-6,52"),
+        ("FEED_BOUNDS", "52,-6,41,10"),
         ("LOG_LEVEL", "verbose"),
     ],
 )
@@ -54,6 +56,12 @@ def test_the_postgres_scheme_is_accepted(load_with):
     settings = load_with({"DATABASE_URL": "postgres://user:p%40ss@db/creneau"}, DatabaseSettings)
 
     assert settings.database_url == "postgresql://user:p%40ss@db/creneau"
+
+
+def test_feed_bounds_are_comma_separated(load_with):
+    settings = load_with(REQUIRED_VARIABLES | {"FEED_BOUNDS": "-21.5,55,-20.5,56"})
+
+    assert settings.feed_bounds == (-21.5, 55, -20.5, 56)
 
 
 def test_origins_are_comma_separated(load_with):

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from pydantic import Field, HttpUrl, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -50,6 +51,9 @@ class ServerSettings(DatabaseSettings, GraphSettings):
     fetch_timeout_seconds: Seconds = 4
     # About 250,000 spots with their segments.
     max_snapshot_bytes: PositiveInt = 64 * 1024 * 1024
+    # South, west, north, east. A zone outside has swapped or zeroed coordinates. The default is
+    # metropolitan France.
+    feed_bounds: Annotated[tuple[float, float, float, float], NoDecode] = (41, -6, 52, 10)
 
     cors_origins: Annotated[tuple[Origin, ...], NoDecode] = ()
     # Holds a /distances request with the maximum number of ids, each of the maximum length.
@@ -67,11 +71,19 @@ class ServerSettings(DatabaseSettings, GraphSettings):
             raise ValueError("expected printable ASCII without whitespace")
         return token
 
-    @field_validator("cors_origins", mode="before")
+    @field_validator("feed_bounds")
     @classmethod
-    def split_origins(cls, value: object) -> object:
+    def validate_feed_bounds(cls, bounds: tuple[float, ...]) -> tuple[float, ...]:
+        south, west, north, east = bounds
+        if not (-90 <= south < north <= 90 and -180 <= west < east <= 180):
+            raise ValueError("expected south,west,north,east in degrees")
+        return bounds
+
+    @field_validator("cors_origins", "feed_bounds", mode="before")
+    @classmethod
+    def split_list(cls, value: object) -> object:
         if isinstance(value, str):
-            return [origin.strip() for origin in value.split(",") if origin.strip()]
+            return [item.strip() for item in value.split(",") if item.strip()]
         return value
 
 
@@ -80,9 +92,13 @@ def load_settings[SettingsT: EnvironmentSettings](settings_class: type[SettingsT
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [
-            f"{str(detail['loc'][0]).upper()} "
-            + ("is not set." if detail["type"] == "missing" else f"is invalid: {detail['msg']}.")
-            for detail in error.errors()
-        ]
+        problems = map(_describe_problem, error.errors())
         raise ConfigurationError("\n".join(problems)) from None
+
+
+def _describe_problem(detail: ErrorDetails) -> str:
+    field_name, *item_path = detail["loc"]
+    variable_name = str(field_name).upper()
+    if detail["type"] == "missing" and not item_path:
+        return f"{variable_name} is not set."
+    return f"{variable_name} is invalid: {detail['msg']}."

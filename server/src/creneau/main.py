@@ -42,12 +42,12 @@ async def open_resources(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(engine.dispose)
 
         feed_store = app.state.feed_store = FeedStore(engine)
-        scheduler.add_job("refresh_feed", feed_store.refresh, FEED_REFRESH_INTERVAL_SECONDS)
+        scheduler.add_job("refresh_feed", feed_store.refresh_feed, FEED_REFRESH_INTERVAL_SECONDS)
 
         geocoder_store = app.state.geocoder_store = GeocoderStore(engine)
         feed_store.add_inventory_listener(geocoder_store.apply_inventory)
         scheduler.add_job(
-            "refresh_addresses", geocoder_store.refresh, ADDRESS_REFRESH_INTERVAL_SECONDS
+            "refresh_addresses", geocoder_store.refresh_addresses, ADDRESS_REFRESH_INTERVAL_SECONDS
         )
 
         feed_fetcher = app.state.feed_fetcher = await stack.enter_async_context(

@@ -13,11 +13,14 @@ from typing import Annotated
 from msgspec import Meta, Struct
 
 from creneau.enums import NumberSide, RelativeSide, SpotStatus, SpotType, VehicleSize
-from creneau.schemas.common import MAX_ID_LENGTH, PRINTABLE_PATTERN
+from creneau.schemas.common import MAX_ID_LENGTH
+
+# As in `schemas.common`, but for Python's `re`, whose `$` would admit a trailing newline.
+_PRINTABLE_PATTERN = r"\A[^\x00-\x1f]*\Z"
 
 # The constraints apply when an upstream snapshot is decoded.
-RecordId = Annotated[str, Meta(min_length=1, max_length=MAX_ID_LENGTH, pattern=PRINTABLE_PATTERN)]
-Name = Annotated[str, Meta(max_length=200, pattern=PRINTABLE_PATTERN)]
+RecordId = Annotated[str, Meta(min_length=1, max_length=MAX_ID_LENGTH, pattern=_PRINTABLE_PATTERN)]
+Name = Annotated[str, Meta(max_length=200, pattern=_PRINTABLE_PATTERN)]
 Latitude = Annotated[float, Meta(ge=-90, le=90)]
 Longitude = Annotated[float, Meta(ge=-180, le=180)]
 Probability = Annotated[float, Meta(ge=0, le=1)]
@@ -30,18 +33,24 @@ class Record(Struct, frozen=True, gc=False, rename="camel"):
     updated_at: Timestamp
 
 
-class ZoneRecord(Record, frozen=True):
+class UpstreamZone(Record, frozen=True):
     name: Name
     polygon: Annotated[tuple[LatLng, ...], Meta(min_length=3)]
+
+
+class ZoneRecord(UpstreamZone, frozen=True):
     # Derived from the spots at ingest.
     free_count: int = 0
 
 
-class SegmentRecord(Record, frozen=True):
+class UpstreamSegment(Record, frozen=True):
     zone_id: str
     street_name: Name
     geometry: Annotated[tuple[LatLng, ...], Meta(min_length=2)]
     probability: Probability
+
+
+class SegmentRecord(UpstreamSegment, frozen=True):
     # Derived from the spots at ingest.
     free_count: int = 0
     even_number_side: RelativeSide = RelativeSide.RIGHT

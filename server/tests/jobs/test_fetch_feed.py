@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 from pydantic import HttpUrl, SecretStr
-from sqlalchemy import delete, update
+from sqlalchemy import update
 from structlog.testing import capture_logs
 
 from creneau.database import begin_transaction
@@ -133,16 +133,21 @@ def test_starts_with_the_stored_feed_while_upstream_is_unreachable(settings, ups
         assert get_feed_content(restarted_client) == expected
 
 
-def test_deleting_the_ingests_recovers_from_a_swapped_first_snapshot(
-    client, ingest_snapshot, database_url
-):
+def test_a_swapped_first_snapshot_is_refused_and_its_correction_served(client, ingest_snapshot):
     ingest_snapshot(build_swapped_snapshot())
-    with begin_transaction(database_url) as connection:
-        connection.execute(delete(Ingest))
+    first_status_code = client.get("/feed").status_code
 
     ingest_snapshot(build_snapshot())
 
+    assert first_status_code == 503
     assert get_feed_content(client)["spots"] == [build_spot()]
+
+
+def test_feed_bounds_can_admit_another_part_of_the_world(settings, upstream):
+    upstream.set_snapshot(build_swapped_snapshot())
+
+    with run_app(settings, feed_bounds=(0, 40, 10, 50)) as client:
+        assert get_feed_content(client)["spots"][0]["lng"] == 48.885
 
 
 def test_a_frozen_source_does_not_refresh_the_timestamps(client, ingest_snapshot):
@@ -184,4 +189,4 @@ def test_the_cursor_advances_although_the_last_leader_had_a_faster_clock(
 @pytest.mark.parametrize(("token", "expected"), [(SecretStr("t-1"), "Bearer t-1"), (None, None)])
 def test_sends_the_token_if_there_is_one(settings, upstream, token, expected):
     with run_app(settings, feed_token=token):
-        assert [request.authorization for request in upstream.requests] == [expected]
+        assert [headers["authorization"] for headers in upstream.requests] == [expected]

@@ -1,5 +1,6 @@
 import random
 from datetime import UTC, datetime
+from itertools import chain
 
 import pytest
 
@@ -176,7 +177,8 @@ def test_serves_every_record_of_the_real_snapshot(client, ingest_snapshot, real_
 
 def test_a_poll_with_one_percent_changed_is_at_most_3_kb(client, ingest_snapshot, real_snapshot):
     rng = random.Random(0)
-    advance_snapshot(real_snapshot, rng, changed_fraction=1)
+    for record in chain(*real_snapshot.values()):
+        record["updatedAt"] = build_timestamp()
     ingest_snapshot(real_snapshot)
     cursor = get_feed_content(client)["cursor"]
     advance_snapshot(real_snapshot, rng, changed_fraction=0.01)

@@ -26,7 +26,7 @@ def get_labels(client: TestClient, query: str) -> list[str]:
 
 
 def run_address_refresh(client: TestClient) -> None:
-    client.portal.call(client.app.state.geocoder_store.refresh)
+    client.portal.call(client.app.state.geocoder_store.refresh_addresses)
 
 
 def test_returns_the_suggestions(ready_client):

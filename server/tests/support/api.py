@@ -24,7 +24,7 @@ def run_fetch(client: TestClient) -> None:
 
 def run_refresh(client: TestClient) -> None:
     """Load another worker's ingests now."""
-    client.portal.call(client.app.state.feed_store.refresh)
+    client.portal.call(client.app.state.feed_store.refresh_feed)
 
 
 def get_feed_content(client: TestClient) -> Json:

@@ -10,7 +10,7 @@ import osmium
 from shapely import LineString, STRtree
 
 from creneau.schemas.common import Position
-from creneau.services.feed.geometry import METERS_PER_DEGREE
+from creneau.services.geometry import METERS_PER_DEGREE
 
 Edge = tuple[Position, Position]
 

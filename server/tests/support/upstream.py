@@ -2,10 +2,10 @@
 
 import json
 import threading
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
+from email.message import Message
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 from tests.support.builders import Json
@@ -21,18 +21,13 @@ class UpstreamResponse:
     byte_delay_seconds: float = 0
 
 
-@dataclass(frozen=True)
-class UpstreamRequest:
-    monotonic_time: float
-    authorization: str | None
-
-
 class FakeUpstream(ThreadingHTTPServer):
     def __init__(self) -> None:
         super().__init__(("127.0.0.1", 0), _RequestHandler)
         self.url = f"http://127.0.0.1:{self.server_port}/feed"
         self.response = UpstreamResponse(status_code=503)
-        self.requests: list[UpstreamRequest] = []
+        # The headers of each request.
+        self.requests: list[Message] = []
         self.stop_event = threading.Event()
 
     def set_snapshot(self, snapshot: Json) -> None:
@@ -44,9 +39,7 @@ class _RequestHandler(BaseHTTPRequestHandler):
 
     def do_GET(self) -> None:
         response = self.server.response
-        self.server.requests.append(
-            UpstreamRequest(time.monotonic(), self.headers["authorization"])
-        )
+        self.server.requests.append(self.headers)
         self.server.stop_event.wait(response.header_delay_seconds)
         # The server under test hangs up on a slow or oversized response.
         with suppress(ConnectionError):

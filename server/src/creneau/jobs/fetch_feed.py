@@ -17,6 +17,7 @@ from creneau.repositories import feed as feed_repository
 from creneau.services.feed.ingest import plan_ingest
 from creneau.services.feed.store import FeedStore
 from creneau.services.feed.upstream import UpstreamError, create_upstream_client, download_snapshot
+from creneau.services.geometry import Bounds
 
 logger = structlog.get_logger()
 
@@ -54,11 +55,12 @@ class FeedFetcher:
     async def _ingest_snapshot(self, connection: AsyncConnection, body: bytearray) -> None:
         start_time = time.perf_counter()
         # The changes are computed against memory, which lags if another worker was the leader.
-        await self._feed_store.refresh()
+        await self._feed_store.refresh_feed()
         feed = self._feed_store.feed
         now = datetime.now(UTC)
         previous = feed.state.snapshot if feed else EMPTY_SNAPSHOT
-        plan = await asyncio.to_thread(plan_ingest, body, previous, now)
+        bounds = Bounds(*self._settings.feed_bounds)
+        plan = await asyncio.to_thread(plan_ingest, body, previous, bounds, now)
 
         # Cursors must increase even if this host's clock is behind the previous leader's.
         cursor = max(now, feed.state.cursor + timedelta(microseconds=1)) if feed else now
@@ -66,7 +68,7 @@ class FeedFetcher:
             if plan.is_inventory_changed:
                 await feed_repository.delete_feed(connection)
             await feed_repository.save_ingest(connection, cursor, plan.changes, HISTORY_LENGTH)
-        await self._feed_store.refresh()
+        await self._feed_store.refresh_feed()
 
         log_event = logger.warning if plan.skip_counts else logger.info
         log_event(

@@ -1,10 +1,9 @@
 """Elects the one worker, among all replicas, that fetches the upstream feed."""
 
 import structlog
-from sqlalchemy import select
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
+from creneau.repositories.health import ping_connection
 from creneau.repositories.locks import try_fetch_lock
 
 logger = structlog.get_logger()
@@ -21,7 +20,7 @@ class Leadership:
 
         Write through this connection: a worker that has lost the lock then cannot commit.
         """
-        if self._connection is not None and not await _is_alive(self._connection):
+        if self._connection is not None and not await ping_connection(self._connection):
             logger.warning("leadership_lost")
             await self.release_lock()
         if self._connection is None:
@@ -48,15 +47,3 @@ class Leadership:
         else:
             self._connection = None
             await connection.close()
-
-
-async def _is_alive(connection: AsyncConnection) -> bool:
-    # Using an invalidated connection would silently open a new session, which has no lock.
-    if connection.invalidated:
-        return False
-    try:
-        async with connection.begin():
-            await connection.execute(select(1))
-    except DBAPIError:
-        return False
-    return True

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request
 
 from creneau.errors import declare_errors
 from creneau.repositories.analytics import add_event_counts
-from creneau.routers.dependencies import get_engine
+from creneau.routers.app_state import get_engine
 from creneau.schemas.analytics import AnalyticsBatch
 
 router = APIRouter(tags=["analytics"])

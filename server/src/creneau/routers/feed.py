@@ -2,32 +2,19 @@ from datetime import UTC, datetime
 from functools import lru_cache
 
 from fastapi import APIRouter, Request, Response
-from pydantic import AwareDatetime, TypeAdapter, ValidationError
-from starlette.datastructures import QueryParams
 
-from creneau.errors import ApiError, declare_errors
-from creneau.routers.dependencies import get_feed_store
-from creneau.routers.direct_route import DirectRoute
-from creneau.schemas.feed import FeedDelta, FullFeed
+from creneau.errors import declare_errors
+from creneau.routers.app_state import get_feed_store
+from creneau.routers.direct_route import DirectRoute, declare_query, parse_query
+from creneau.schemas.feed import FeedDelta, FeedQuery, FullFeed
 
 router = APIRouter(tags=["feed"], responses=declare_errors(503), route_class=DirectRoute)
 
 _IDENTITY_HEADERS = {"vary": "Accept-Encoding"}
 _GZIP_HEADERS = {**_IDENTITY_HEADERS, "content-encoding": "gzip"}
 
-_CURSOR_ADAPTER: TypeAdapter[datetime] = TypeAdapter(AwareDatetime)
-_SINCE_PARAMETER = {
-    "name": "since",
-    "in": "query",
-    "required": False,
-    "description": "The cursor of the previous response.",
-    "schema": _CURSOR_ADAPTER.json_schema(),
-}
 
-
-@router.get(
-    "/feed", response_model=FullFeed | FeedDelta, openapi_extra={"parameters": [_SINCE_PARAMETER]}
-)
+@router.get("/feed", response_model=FullFeed | FeedDelta, openapi_extra=declare_query(FeedQuery))
 async def get_feed(request: Request) -> Response:
     """Return what changed after `since`.
 
@@ -45,9 +32,4 @@ async def get_feed(request: Request) -> Response:
 # Nearly all the clients of a worker send one of the last few cursors.
 @lru_cache(maxsize=64)
 def _parse_cursor(query_string: bytes) -> datetime | None:
-    text = QueryParams(query_string).get("since")
-    try:
-        return None if text is None else _CURSOR_ADAPTER.validate_python(text)
-    except ValidationError:
-        message = "since: Expected the cursor of a previous response"
-        raise ApiError(422, "invalidParameter", message, "since") from None
+    return parse_query(FeedQuery, query_string).since

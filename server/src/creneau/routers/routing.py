@@ -1,24 +1,11 @@
 from fastapi import APIRouter, Request, Response
-from pydantic import ValidationError
 
-from creneau.errors import ApiError, declare_errors
-from creneau.routers.dependencies import get_feed_store, get_routing_service
-from creneau.routers.direct_route import DirectRoute
+from creneau.errors import declare_errors
+from creneau.routers.app_state import get_feed_store, get_routing_service
+from creneau.routers.direct_route import DirectRoute, declare_query, parse_query
 from creneau.schemas.routing import DistancesRequest, DistancesResponse, Route, RouteQuery
 
 router = APIRouter(tags=["routing"], responses=declare_errors(404, 503))
-
-_QUERY_SCHEMA = RouteQuery.model_json_schema()
-_ROUTE_PARAMETERS = [
-    {
-        "name": name,
-        "in": "query",
-        "required": name in _QUERY_SCHEMA["required"],
-        "description": schema["description"],
-        "schema": schema,
-    }
-    for name, schema in _QUERY_SCHEMA["properties"].items()
-]
 
 
 async def get_route(request: Request) -> Response:
@@ -28,7 +15,7 @@ async def get_route(request: Request) -> Response:
     of a 404 are originOffNetwork and destinationOffNetwork (more than 200 m from any street),
     spotNotFound and routeNotFound.
     """
-    query = _parse_route_query(request)
+    query = parse_query(RouteQuery, request.scope["query_string"])
     service = get_routing_service(request)
     if query.spot_id is None:
         route = service.find_route_to_position(
@@ -46,7 +33,7 @@ router.add_api_route(
     "/route",
     get_route,
     response_model=Route,
-    openapi_extra={"parameters": _ROUTE_PARAMETERS},
+    openapi_extra=declare_query(RouteQuery),
     route_class_override=DirectRoute,
 )
 
@@ -65,14 +52,3 @@ async def measure_distances(request: Request, body: DistancesRequest) -> Distanc
         body.spot_ids,
     )
     return DistancesResponse(distances_meters=distances_meters)
-
-
-def _parse_route_query(request: Request) -> RouteQuery:
-    try:
-        return RouteQuery.model_validate(dict(request.query_params))
-    except ValidationError as error:
-        detail = error.errors()[0]
-        parameter = str(detail["loc"][0])
-        raise ApiError(
-            422, "invalidParameter", f"{parameter}: {detail['msg']}", parameter
-        ) from None

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path, Request
 from msgspec.structs import asdict
 
 from creneau.errors import ApiError, declare_errors
-from creneau.routers.dependencies import get_feed_store
+from creneau.routers.app_state import get_feed_store
 from creneau.schemas.common import SpotId
 from creneau.schemas.feed import ConfirmedSpot
 

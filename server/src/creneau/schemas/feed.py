@@ -1,10 +1,14 @@
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import AwareDatetime, BaseModel, Field
 
 from creneau.enums import NumberSide, RelativeSide, SpotStatus, SpotType, VehicleSize
 from creneau.schemas.common import Position, ResponseSchema
+
+
+class FeedQuery(BaseModel):
+    since: AwareDatetime | None = Field(None, description="The cursor of the previous response.")
 
 
 class ZoneUpdate(ResponseSchema):

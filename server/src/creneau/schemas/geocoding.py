@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import BaseModel, Field, StringConstraints
 
 from creneau.schemas.common import PRINTABLE_PATTERN, ResponseSchema
 
@@ -10,6 +10,10 @@ MAX_SEARCH_TEXT_LENGTH = 200
 SearchText = Annotated[
     str, StringConstraints(max_length=MAX_SEARCH_TEXT_LENGTH, pattern=PRINTABLE_PATTERN)
 ]
+
+
+class GeocodeQuery(BaseModel):
+    q: SearchText = Field(description="An address or a street, whole or partly typed.")
 
 
 class AddressSuggestion(ResponseSchema):

@@ -11,3 +11,6 @@ class Health(ResponseSchema):
     feed_age_seconds: float | None = Field(
         description="Time since the last good upstream fetch; null before the first."
     )
+    confirmation_age_seconds: float | None = Field(
+        description="Time since the source last confirmed any segment; null before the first fetch."
+    )

@@ -5,6 +5,7 @@ import pytest
 
 from creneau.records import EMPTY_SNAPSHOT
 from creneau.services.feed.ingest import plan_ingest
+from creneau.services.geometry import Bounds
 from tests.support.builders import (
     build_rectangle,
     build_segment,
@@ -16,6 +17,7 @@ from tests.support.builders import (
 
 NOW_SECONDS = 1000
 NOW = datetime.fromisoformat(build_timestamp(NOW_SECONDS))
+BOUNDS = Bounds(41, -6, 52, 10)
 VALID_SPOTS = [build_spot(id="s-8"), build_spot(id="s-9")]
 
 # Each is what is wrong with one spot, and the reason that it is counted under.
@@ -39,7 +41,7 @@ SPOT_FAULTS = [
 def plan_snapshot(snapshot, after=None):
     """Plan the ingest of `snapshot`, as the first one or following the snapshot `after`."""
     previous = plan_snapshot(after).changes if after else EMPTY_SNAPSHOT
-    return plan_ingest(json.dumps(snapshot).encode(), previous, NOW)
+    return plan_ingest(json.dumps(snapshot).encode(), previous, BOUNDS, NOW)
 
 
 def test_free_counts_come_from_the_spots_not_from_upstream():
@@ -131,7 +133,9 @@ def test_only_the_segment_of_a_faulty_spot_goes_unconfirmed():
     assert list(plan.changes.segments) == ["seg-2"]
 
 
-@pytest.mark.parametrize("record", [None, 7, [], {}, build_spot(id="s\0"), build_spot(id="")])
+@pytest.mark.parametrize(
+    "record", [None, 7, [], {}, build_spot(id="s\0"), build_spot(id="s\n"), build_spot(id="")]
+)
 def test_a_record_without_a_usable_id_is_skipped(record):
     plan = plan_snapshot(build_snapshot(spots=[record, *VALID_SPOTS]))
 
@@ -172,6 +176,25 @@ def test_a_zone_with_one_swapped_vertex_keeps_its_last_good_polygon():
 
     assert not plan.is_inventory_changed
     assert plan.skip_counts == {"zones.misplaced": 1}
+
+
+@pytest.mark.parametrize("vertex", [[2.33, 48.89], [0, 0]])
+def test_a_new_zone_with_a_misplaced_vertex_is_skipped(vertex):
+    new_zone = build_zone(id="zone-2", polygon=[[48.88, 2.31], [48.88, 2.33], vertex])
+
+    plan = plan_snapshot(build_snapshot(zones=[build_zone(), new_zone]), after=build_snapshot())
+
+    assert not plan.is_inventory_changed
+    assert plan.skip_counts == {"zones.misplaced": 1}
+
+
+def test_upstream_values_for_derived_fields_are_not_validated():
+    snapshot = build_snapshot(
+        zones=[build_zone(freeCount=None)],
+        segments=[build_segment(freeCount="many", evenNumberSide="east")],
+    )
+
+    assert plan_snapshot(snapshot).skip_counts == {}
 
 
 def test_a_faulty_spot_leaves_with_its_segment():

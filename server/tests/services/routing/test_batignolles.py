@@ -12,10 +12,9 @@ from creneau.enums import NumberSide, RelativeSide
 from creneau.records import EMPTY_SNAPSHOT, SegmentRecord, SpotRecord
 from creneau.schemas.common import Position
 from creneau.schemas.routing import Route, TravelMode
-from creneau.services.feed.geometry import get_lateral_offset_meters
 from creneau.services.feed.ingest import plan_ingest
 from creneau.services.feed.inventory import Inventory, build_inventory
-from creneau.services.routing.geometry import measure_straight_distance
+from creneau.services.geometry import CenterLine, measure_straight_distance
 from creneau.services.routing.service import RoutingService
 from creneau.services.routing.street_import import build_graphs
 from tests.support.street_map import find_illegal_edges, read_ways
@@ -71,19 +70,23 @@ def trips(service, inventory) -> list[Trip]:
     return [trip for origin in ORIGINS for trip in asyncio.run(list_trips(*origin))]
 
 
+def measure_lateral_offset(geometry, position) -> float:
+    return CenterLine(geometry).measure_lateral_offsets([position])[0]
+
+
 def is_announced_on_the_right(trip: Trip) -> bool:
     """Apply the app's rule: the spot's side, reversed if the route runs against the geometry."""
     (lat0, lng0), (lat1, lng1) = trip.route.polyline[-2:]
     # A point a few meters to the right of the car.
     scale = 3 / measure_straight_distance((lat0, lng0), (lat1, lng1))
     probe = (lat1 - (lng1 - lng0) * scale, lng1 + (lat1 - lat0) * scale)
-    is_along_geometry = get_lateral_offset_meters(trip.segment.geometry, *probe) > 0
+    is_along_geometry = measure_lateral_offset(trip.segment.geometry, probe) > 0
     is_even_on_right = (trip.segment.even_number_side is RelativeSide.RIGHT) == is_along_geometry
     return (trip.spot.side is NumberSide.EVEN) == is_even_on_right
 
 
 def is_actually_on_the_right(trip: Trip) -> bool:
-    return get_lateral_offset_meters(trip.route.polyline[-2:], trip.spot.lat, trip.spot.lng) > 0
+    return measure_lateral_offset(trip.route.polyline[-2:], (trip.spot.lat, trip.spot.lng)) > 0
 
 
 @pytest.mark.parametrize("travel_mode", TravelMode)
@@ -101,7 +104,7 @@ def test_every_route_ends_on_the_street_of_its_spot(trips):
         trip.spot.id
         for trip in trips
         if trip.route.maneuvers[-1].street_name != trip.segment.street_name
-        or abs(get_lateral_offset_meters(trip.segment.geometry, *trip.route.polyline[-1])) > 0.5
+        or abs(measure_lateral_offset(trip.segment.geometry, trip.route.polyline[-1])) > 0.5
     ] == []
 
 

@@ -12,9 +12,9 @@ from shapely import LineString
 from creneau.records import SegmentRecord, SpotRecord
 from creneau.schemas.common import Position
 from creneau.schemas.routing import ManeuverType, TravelMode
+from creneau.services.geometry import measure_straight_distance
 from creneau.services.routing.directions import build_route
 from creneau.services.routing.distances import measure_spot_distances
-from creneau.services.routing.geometry import measure_straight_distance
 from creneau.services.routing.graph import Graph, Leg, Waypoint
 from creneau.services.routing.graph_store import load_graphs
 from creneau.services.routing.spot_location import locate_for_driving, locate_for_walking

@@ -1,15 +1,23 @@
 """Decodes an upstream snapshot record by record, so that one bad record costs only itself."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from typing import Any
 
 import msgspec
-from msgspec.structs import replace
+from msgspec.structs import asdict, replace
 
-from creneau.records import Record, SegmentRecord, SpotRecord, ZoneRecord
+from creneau.records import (
+    Record,
+    SegmentRecord,
+    SpotRecord,
+    UpstreamSegment,
+    UpstreamZone,
+    ZoneRecord,
+)
 from creneau.services.feed.upstream import UpstreamError
 
 # A timestamp this far ahead is clock skew and is set to the present. A later one is refused, since
@@ -49,6 +57,14 @@ class DecodedSnapshot:
     segments: RecordBatch[SegmentRecord]
     spots: RecordBatch[SpotRecord]
 
+    def count_skips(self) -> dict[str, int]:
+        """Count by kind and reason, under keys such as "spots.orphan"."""
+        return {
+            f"{kind}.{reason}": count
+            for kind, batch in vars(self).items()
+            for reason, count in batch.skip_counts.items()
+        }
+
 
 class _Envelope(msgspec.Struct):
     zones: list[msgspec.Raw]
@@ -68,21 +84,34 @@ def decode_snapshot(body: bytes | bytearray, now: datetime) -> DecodedSnapshot:
     if not (envelope.zones and envelope.segments and envelope.spots):
         raise UpstreamError("the snapshot has no zones, no segments or no spots")
     return DecodedSnapshot(
-        _decode_records(envelope.zones, ZoneRecord, now),
-        _decode_records(envelope.segments, SegmentRecord, now),
-        _decode_records(envelope.spots, SpotRecord, now),
+        _decode_records(envelope.zones, _decode_zone, now),
+        _decode_records(envelope.segments, _decode_segment, now),
+        _decode_records(envelope.spots, msgspec.json.Decoder(SpotRecord).decode, now),
     )
 
 
+def _decode_zone(document: msgspec.Raw) -> ZoneRecord:
+    return ZoneRecord(**_decode_confirmed_fields(document, UpstreamZone))
+
+
+def _decode_segment(document: msgspec.Raw) -> SegmentRecord:
+    return SegmentRecord(**_decode_confirmed_fields(document, UpstreamSegment))
+
+
+def _decode_confirmed_fields(document: msgspec.Raw, upstream_type: type[Record]) -> dict[str, Any]:
+    record = msgspec.json.decode(document, type=upstream_type)
+    # Every poll carries these timestamps, and fractions of a second do not compress.
+    return asdict(record) | {"updated_at": record.updated_at.replace(microsecond=0)}
+
+
 def _decode_records[RecordT: Record](
-    documents: Sequence[msgspec.Raw], record_type: type[RecordT], now: datetime
+    documents: Sequence[msgspec.Raw], decode_record: Callable[[msgspec.Raw], RecordT], now: datetime
 ) -> RecordBatch[RecordT]:
-    decoder = msgspec.json.Decoder(record_type)
     latest_timestamp = now + MAX_CLOCK_SKEW
     batch = RecordBatch[RecordT]()
     for document in documents:
         try:
-            record = decoder.decode(document)
+            record = decode_record(document)
         except _DECODE_ERRORS:
             batch.skip_record(_decode_id(document), SkipReason.INVALID)
             continue

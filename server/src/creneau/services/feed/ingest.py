@@ -11,8 +11,9 @@ from msgspec.structs import replace
 from creneau.enums import RelativeSide, SpotStatus
 from creneau.records import Record, Snapshot, SpotRecord
 from creneau.services.feed.decoding import decode_snapshot
-from creneau.services.feed.geometry import find_even_number_side
+from creneau.services.feed.number_side import find_even_number_side
 from creneau.services.feed.reconciliation import reconcile_snapshot
+from creneau.services.geometry import Bounds
 
 _get_zone_inventory = attrgetter("name", "polygon")
 _get_segment_inventory = attrgetter("zone_id", "street_name", "geometry")
@@ -24,14 +25,15 @@ class IngestPlan:
     # If true, `changes` holds every record and replaces all that is stored.
     is_inventory_changed: bool
     changes: Snapshot
-    # Keyed by kind and reason, such as "spots.orphan".
     skip_counts: Mapping[str, int]
 
 
-def plan_ingest(body: bytes | bytearray, previous: Snapshot, now: datetime) -> IngestPlan:
+def plan_ingest(
+    body: bytes | bytearray, previous: Snapshot, bounds: Bounds, now: datetime
+) -> IngestPlan:
     """Raise UpstreamError if `body` as a whole is unusable."""
     decoded = decode_snapshot(body, now)
-    snapshot = reconcile_snapshot(decoded, previous)
+    snapshot = reconcile_snapshot(decoded, previous, bounds)
     last_sides = {segment.id: segment.even_number_side for segment in previous.segments.values()}
     changes = _diff_snapshots(_add_derived_fields(snapshot, last_sides), previous)
     is_inventory_changed = not (
@@ -44,12 +46,7 @@ def plan_ingest(body: bytes | bytearray, previous: Snapshot, now: datetime) -> I
     if is_inventory_changed:
         changes = _add_derived_fields(snapshot, _find_even_number_sides(snapshot))
 
-    skip_counts = {
-        f"{kind}.{reason}": count
-        for kind, batch in vars(decoded).items()
-        for reason, count in batch.skip_counts.items()
-    }
-    return IngestPlan(is_inventory_changed, changes, skip_counts)
+    return IngestPlan(is_inventory_changed, changes, decoded.count_skips())
 
 
 def _is_same_inventory[RecordT: Record](

@@ -10,25 +10,23 @@ from msgspec.structs import replace
 
 from creneau.records import Record, SegmentRecord, Snapshot, SpotRecord, ZoneRecord
 from creneau.services.feed.decoding import DecodedSnapshot, RecordBatch, SkipReason
-from creneau.services.feed.geometry import Bounds
 from creneau.services.feed.upstream import UpstreamError
+from creneau.services.geometry import Bounds
 
-# Generous, because they only have to catch swapped or zeroed coordinates. The first is how far a
-# zone may move and a segment may lie from its zone; the second, a spot from its segment.
+# Generous, because they only have to catch swapped or zeroed coordinates. How far a segment may
+# lie from its zone, and a spot from its segment.
 _ZONE_MARGIN_METERS = 2000
 _SEGMENT_MARGIN_METERS = 1000
 
 
-def reconcile_snapshot(decoded: DecodedSnapshot, previous: Snapshot) -> Snapshot:
+def reconcile_snapshot(decoded: DecodedSnapshot, previous: Snapshot, bounds: Bounds) -> Snapshot:
     """Return the next snapshot, and record in `decoded` which records were skipped."""
-    zones = _reconcile_zones(decoded.zones, previous)
+    zones = _reconcile_zones(decoded.zones, bounds, previous)
     segments = _reconcile_segments(decoded.segments, zones, previous)
     spots = _reconcile_spots(decoded.spots, segments, previous)
 
-    skip_counts = decoded.spots.skip_counts
-    if skip_counts.total() > len(decoded.spots.accepted):
-        reason, _ = skip_counts.most_common(1)[0]
-        raise UpstreamError(f"most spots of the snapshot are unusable, mainly: {reason}")
+    if decoded.spots.skip_counts.total() > len(decoded.spots.accepted):
+        raise UpstreamError(f"most spots of the snapshot are unusable: {decoded.count_skips()}")
 
     # A segment's updatedAt vouches for all its spots, so it stands still while one of them is a
     # last good version. The street then turns stale instead of showing an old status as live.
@@ -40,14 +38,14 @@ def reconcile_snapshot(decoded: DecodedSnapshot, previous: Snapshot) -> Snapshot
     return Snapshot(zones, segments, spots)
 
 
-def _reconcile_zones(batch: RecordBatch[ZoneRecord], previous: Snapshot) -> dict[str, ZoneRecord]:
+def _reconcile_zones(
+    batch: RecordBatch[ZoneRecord], bounds: Bounds, previous: Snapshot
+) -> dict[str, ZoneRecord]:
     def find_fault(zone: ZoneRecord) -> SkipReason | None:
-        last = previous.zones.get(zone.id)
-        if last is None:
-            return None
-        if not Bounds.from_points(last.polygon, _ZONE_MARGIN_METERS).contains_all(zone.polygon):
+        if not bounds.contains_all(zone.polygon):
             return SkipReason.MISPLACED
-        return SkipReason.OUTDATED if zone.updated_at < last.updated_at else None
+        last = previous.zones.get(zone.id)
+        return SkipReason.OUTDATED if last and zone.updated_at < last.updated_at else None
 
     return _filter_records(batch, find_fault, previous.zones, lambda _: True)
 
@@ -56,7 +54,7 @@ def _reconcile_segments(
     batch: RecordBatch[SegmentRecord], zones: Mapping[str, ZoneRecord], previous: Snapshot
 ) -> dict[str, SegmentRecord]:
     bounds = {
-        zone.id: Bounds.from_points(zone.polygon, _ZONE_MARGIN_METERS) for zone in zones.values()
+        zone.id: Bounds.from_positions(zone.polygon, _ZONE_MARGIN_METERS) for zone in zones.values()
     }
 
     def find_fault(segment: SegmentRecord) -> SkipReason | None:
@@ -74,7 +72,7 @@ def _reconcile_spots(
     batch: RecordBatch[SpotRecord], segments: Mapping[str, SegmentRecord], previous: Snapshot
 ) -> dict[str, SpotRecord]:
     bounds = {
-        segment.id: Bounds.from_points(segment.geometry, _SEGMENT_MARGIN_METERS)
+        segment.id: Bounds.from_positions(segment.geometry, _SEGMENT_MARGIN_METERS)
         for segment in segments.values()
     }
 

@@ -43,7 +43,7 @@ class FeedStore:
         """Have `listener` awaited with each new inventory before any request can see it."""
         self._inventory_listeners.append(listener)
 
-    async def refresh(self) -> None:
+    async def refresh_feed(self) -> None:
         """Load what was ingested since the last refresh, by this worker or another."""
         async with self._refresh_lock:
             self.feed = await self._load_feed(self.feed)

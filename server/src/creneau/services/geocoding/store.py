@@ -35,7 +35,7 @@ class GeocoderStore:
         async with self._load_lock:
             await self._load_geocoder(inventory.coverage)
 
-    async def refresh(self) -> None:
+    async def refresh_addresses(self) -> None:
         """Load the addresses if they were imported again."""
         async with self._load_lock:
             if self._coverage is not None:

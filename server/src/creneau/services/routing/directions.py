@@ -2,7 +2,7 @@
 
 from creneau.schemas.common import Position
 from creneau.schemas.routing import Maneuver, Route
-from creneau.services.routing.geometry import measure_straight_distance
+from creneau.services.geometry import measure_straight_distance
 from creneau.services.routing.graph import Leg
 
 # The app derives the side of the street from the last segment's bearing. Coordinates are rounded

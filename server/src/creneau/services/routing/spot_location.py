@@ -13,7 +13,7 @@ from typing import NamedTuple
 
 from creneau.enums import NumberSide, RelativeSide
 from creneau.records import SegmentRecord, SpotRecord
-from creneau.services.routing.geometry import CenterLine
+from creneau.services.geometry import CenterLine
 from creneau.services.routing.graph import Graph, Waypoint
 
 # Allows for a feed whose geometry differs from OpenStreetMap's. A spot that is farther from every

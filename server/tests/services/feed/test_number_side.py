@@ -2,7 +2,8 @@ import msgspec
 import pytest
 
 from creneau.records import SpotRecord
-from creneau.services.feed.geometry import find_even_number_side, get_lateral_offset_meters
+from creneau.services.feed.number_side import find_even_number_side
+from creneau.services.geometry import CenterLine
 from tests.support.builders import build_spot
 
 NORTHBOUND = [(48.884, 2.32), (48.886, 2.32)]
@@ -23,13 +24,14 @@ def build_record(side, lng):
         (NORTHBOUND, WEST_LNG, -4),
         (SOUTHBOUND, EAST_LNG, -4),
         (U_SHAPED, 2.321055, -4),
+        ([NORTHBOUND[0]] * 2, EAST_LNG, 0),
         ([NORTHBOUND[0], *NORTHBOUND], EAST_LNG, 4),
     ],
 )
 def test_offset_is_positive_to_the_right_of_the_nearest_edge(geometry, lng, expected_meters):
-    assert get_lateral_offset_meters(geometry, 48.885, lng) == pytest.approx(
-        expected_meters, abs=0.1
-    )
+    offsets = CenterLine(geometry).measure_lateral_offsets([(48.885, lng)])
+
+    assert offsets == pytest.approx([expected_meters], abs=0.1)
 
 
 @pytest.mark.parametrize(
