@@ -14,7 +14,7 @@ from creneau.schemas.common import Position
 from creneau.schemas.routing import Route, TravelMode
 from creneau.services.feed.ingest import plan_ingest
 from creneau.services.feed.inventory import Inventory, build_inventory
-from creneau.services.geometry import CenterLine, measure_straight_distance
+from creneau.services.geometry import Bounds, CenterLine, measure_straight_distance
 from creneau.services.routing.service import RoutingService
 from creneau.services.routing.street_import import build_graphs
 from tests.support.street_map import find_illegal_edges, read_ways
@@ -41,7 +41,8 @@ def streets_path(data_directory):
 @pytest.fixture(scope="module")
 def inventory(data_directory) -> Inventory:
     body = (data_directory / "batignolles" / "feed.json").read_bytes()
-    return build_inventory(plan_ingest(body, EMPTY_SNAPSHOT, datetime.now(UTC)).changes)
+    plan = plan_ingest(body, EMPTY_SNAPSHOT, Bounds(48, 2, 49, 3), datetime.now(UTC))
+    return build_inventory(plan.changes)
 
 
 @pytest.fixture(scope="module")
