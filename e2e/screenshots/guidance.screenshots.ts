@@ -105,7 +105,7 @@ test('guidance: spot taken', async ({ page, app, feed, saveScreenshots }) => {
   await saveScreenshots('guidance-spot-taken');
 
   await getButton(page, 'Go to alternative').click();
-  await expect(getButton(page, 'Open Preferences')).toBeVisible();
+  await expect(getButton(page, 'Preferences')).toBeVisible();
   await saveScreenshots('guidance-no-alternative');
 
   await app.restart();

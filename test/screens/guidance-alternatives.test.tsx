@@ -69,6 +69,33 @@ describe('a taken target', () => {
     expect(screen.getByText(PROMPT)).toBeOnTheScreen();
   });
 
+  it('still lets the driver cancel', async () => {
+    await renderTakenTarget();
+
+    await pressControl('Cancel trip');
+
+    expect(queryButton('Go')).toBeOnTheScreen();
+  });
+
+  it('silences the cues about the spot while the prompt is open', async () => {
+    const device = await renderTakenTarget();
+
+    await moveNorth(device, 260);
+
+    expect(getSpokenTexts(device).at(-1)).toBe(PROMPT);
+  });
+
+  it('is shown as taken when there is no alternative to it', async () => {
+    const { server } = await renderGuidance();
+    server.updateSpot('spot-1', { status: 'taken' });
+    await advanceTime(5_000);
+
+    await pressControl('Go to alternative');
+
+    expect(screen.getByText(NO_CANDIDATE)).toBeOnTheScreen();
+    expect(screen.getByText('Taken')).toBeOnTheScreen();
+  });
+
   it('also offers "I parked" at the spot', async () => {
     const device = await renderTakenTarget();
     expect(queryButton('I parked')).toBeNull();
@@ -98,6 +125,15 @@ describe('"Alternative"', () => {
 
     expect(getTargetSpotId()).toBe('spot-3');
     expect(screen.getByText(NO_CANDIDATE)).toBeOnTheScreen();
+  });
+
+  it('gives way to the arrival card after finding nothing', async () => {
+    const device = await renderGuidance();
+    await pressControl('Alternative');
+
+    await moveNorth(device, 270);
+
+    expect(screen.getByText('Spot on your RIGHT side')).toBeOnTheScreen();
   });
 
   it('ranks by the drive, not the straight line', async () => {
@@ -170,7 +206,7 @@ describe('"Alternative"', () => {
     await renderGuidance({ feed: { spots } });
     await pressControl('Alternative');
 
-    await pressControl('Open Preferences');
+    await pressControl('Preferences');
     await pressControl(/Deliveries/, 'checkbox');
     await pressControl('Back');
     await pressControl('Alternative');

@@ -45,6 +45,7 @@ export const guidance = {
   unmute: 'Unmute voice guidance',
   alternative: 'Alternative',
   parked: 'I parked',
+  cancelTrip: 'Cancel trip',
   keepGoing: 'Keep going',
   arrival: {
     left: 'Spot on your LEFT side',
@@ -60,7 +61,6 @@ export const guidance = {
     ownCar: 'If that’s your car, tap “I parked”.',
     accept: 'Go to alternative',
   },
-  noAlternative: { detail: 'Still heading to {{street}}.', openPreferences: 'Open Preferences' },
   exit: { title: 'End guidance?', confirm: 'End guidance' },
   resume: {
     title: 'Resume guidance?',

@@ -44,6 +44,7 @@ export const guidance: typeof english = {
   unmute: 'Activer le guidage vocal',
   alternative: 'Autre place',
   parked: 'Je suis garé',
+  cancelTrip: 'Arrêter',
   keepGoing: 'Continuer',
   arrival: {
     left: 'Place sur votre GAUCHE',
@@ -58,10 +59,6 @@ export const guidance: typeof english = {
     title: 'La place vient d’être prise. En chercher une autre ?',
     ownCar: 'Si c’est votre voiture, touchez « Je suis garé ».',
     accept: 'Aller à une autre place',
-  },
-  noAlternative: {
-    detail: 'Le guidage continue : {{street}}.',
-    openPreferences: 'Ouvrir les préférences',
   },
   exit: { title: 'Arrêter le guidage ?', confirm: 'Arrêter le guidage' },
   resume: {

@@ -8,7 +8,7 @@ import { IndicativeNotice } from '@/features/spots/components/indicative-notice'
 import { useFormat } from '@/hooks/use-format';
 import { joinStyles } from '@/lib/join-styles';
 
-import { MAX_DETAIL_FONT_SCALE, Panel } from './panel';
+import { ButtonRow, MAX_DETAIL_FONT_SCALE, Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { StreetDrawing } from './street-drawing';
 import { TargetBadges } from './target-badges';
@@ -34,9 +34,11 @@ export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
     <Panel
       actions={
         <>
-          <ParkedButton variant="primary" isFullWidth />
-          <CancelButton />
-          <AlternativeButton variant="secondary" />
+          <ParkedButton variant="primary" />
+          <ButtonRow>
+            <CancelButton />
+            <AlternativeButton variant="secondary" />
+          </ButtonRow>
         </>
       }
     >

@@ -12,7 +12,7 @@ import { useStyles } from '@/hooks/use-theme';
 export const MAX_DETAIL_FONT_SCALE = 1.4;
 
 interface PanelProps {
-  /** `PanelButton`s. They stay in reach while the content scrolls. */
+  /** `PanelButton`s and `ButtonRow`s. They stay in reach while the content scrolls. */
   actions: ReactNode;
   children: ReactNode;
 }
@@ -32,20 +32,15 @@ export function Panel({ actions, children }: PanelProps) {
   );
 }
 
-interface PanelButtonProps extends Omit<ComponentProps<typeof Button>, 'size' | 'style'> {
-  /** Takes a row of its own. Other buttons share a row for as long as their labels fit. */
-  isFullWidth?: boolean;
+/** Buttons share a row for as long as their labels fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  const styles = useStyles(createStyles);
+  return <View style={styles.buttonRow}>{children}</View>;
 }
 
-export function PanelButton({ isFullWidth = false, ...buttonProps }: PanelButtonProps) {
+export function PanelButton(props: Omit<ComponentProps<typeof Button>, 'size' | 'style'>) {
   const styles = useStyles(createStyles);
-  return (
-    <Button
-      size="driving"
-      style={isFullWidth ? styles.fullWidth : styles.shared}
-      {...buttonProps}
-    />
-  );
+  return <Button size="driving" style={styles.button} {...props} />;
 }
 
 const createStyles = (colors: Palette) =>
@@ -59,13 +54,7 @@ const createStyles = (colors: Palette) =>
     },
     scrollView: { flexGrow: 0 },
     content: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.xxs },
-    actions: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      gap: SPACING.xs,
-      paddingHorizontal: SPACING.md,
-      paddingTop: SPACING.sm,
-    },
-    shared: { flexGrow: 1, maxWidth: '100%' },
-    fullWidth: { width: '100%' },
+    actions: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+    buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+    button: { flexGrow: 1, maxWidth: '100%' },
   });

@@ -1,49 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { SpotStatus } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import type { IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import type { Tone } from '@/components/tones';
 import { SPACING } from '@/constants/design';
+import { SpotStatusBadge } from '@/features/spots/components/spot-badges';
 
+import { useIsCompact } from '../hooks/use-is-compact';
 import type { GuidanceSession } from '../lib/session';
+import { canPark } from '../lib/session-reducer';
 import { dispatchSessionEvent } from '../store';
-import { MAX_DETAIL_FONT_SCALE, Panel, PanelButton } from './panel';
-import { AlternativeButton, ParkedButton } from './session-buttons';
+import { ButtonRow, MAX_DETAIL_FONT_SCALE, Panel, PanelButton } from './panel';
+import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 
 interface PromptMessageProps {
   icon: IconName;
   tone: Tone;
   title: string;
   detail: string;
+  children?: ReactNode;
 }
 
-function PromptMessage({ icon, tone, title, detail }: PromptMessageProps) {
+function PromptMessage({ icon, tone, title, detail, children }: PromptMessageProps) {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.message}>
-      <IconTile icon={icon} tone={tone} size={48} />
+      {!isCompact && <IconTile icon={icon} tone={tone} size={48} />}
       <View style={styles.texts}>
         <AppText variant="cardTitle" role="heading" maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
-          {detail}
-        </AppText>
+        <View style={styles.detail}>
+          {children}
+          <AppText
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+            style={styles.detailText}
+          >
+            {detail}
+          </AppText>
+        </View>
       </View>
     </View>
   );
 }
 
-function DismissButton() {
+/** Under a question, a bare "Cancel" would read as "no", so its label says what it ends. */
+function DismissRow() {
   const { t } = useTranslation();
   return (
-    <PanelButton
-      label={t('guidance.keepGoing')}
-      variant="secondary"
-      onPress={() => dispatchSessionEvent({ type: 'promptDismissed' })}
-    />
+    <ButtonRow>
+      <CancelButton label={t('guidance.cancelTrip')} />
+      <PanelButton
+        label={t('guidance.keepGoing')}
+        variant="secondary"
+        onPress={() => dispatchSessionEvent({ type: 'promptDismissed' })}
+      />
+    </ButtonRow>
   );
 }
 
@@ -57,9 +75,9 @@ export function TakenPrompt({ session }: { session: GuidanceSession }) {
     <Panel
       actions={
         <>
-          <AlternativeButton label={t('guidance.taken.accept')} variant="primary" isFullWidth />
-          <DismissButton />
-          {hasArrived && <ParkedButton variant="secondary" />}
+          <AlternativeButton label={t('guidance.taken.accept')} variant="primary" />
+          {canPark(session) && <ParkedButton variant="secondary" />}
+          <DismissRow />
         </>
       }
     >
@@ -73,7 +91,12 @@ export function TakenPrompt({ session }: { session: GuidanceSession }) {
   );
 }
 
-export function NoAlternativePrompt({ session }: { session: GuidanceSession }) {
+interface NoAlternativePromptProps {
+  session: GuidanceSession;
+  status: SpotStatus;
+}
+
+export function NoAlternativePrompt({ session, status }: NoAlternativePromptProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -86,14 +109,12 @@ export function NoAlternativePrompt({ session }: { session: GuidanceSession }) {
     <Panel
       actions={
         <>
-          <PanelButton
-            label={t('guidance.noAlternative.openPreferences')}
-            icon="options-outline"
-            isFullWidth
-            onPress={openPreferences}
-          />
-          <DismissButton />
-          <AlternativeButton variant="secondary" />
+          <ButtonRow>
+            <PanelButton label={t('common.tabs.Preferences')} onPress={openPreferences} />
+            <AlternativeButton variant="secondary" />
+          </ButtonRow>
+          {canPark(session) && <ParkedButton variant="secondary" />}
+          <DismissRow />
         </>
       }
     >
@@ -101,8 +122,10 @@ export function NoAlternativePrompt({ session }: { session: GuidanceSession }) {
         icon="search"
         tone="warning"
         title={t('spots.noCandidate')}
-        detail={t('guidance.noAlternative.detail', { street: session.target.segment.streetName })}
-      />
+        detail={session.target.segment.streetName}
+      >
+        <SpotStatusBadge status={status} />
+      </PromptMessage>
     </Panel>
   );
 }
@@ -110,4 +133,6 @@ export function NoAlternativePrompt({ session }: { session: GuidanceSession }) {
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: SPACING.sm },
   texts: { flex: 1, gap: SPACING.xxs },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  detailText: { flex: 1 },
 });

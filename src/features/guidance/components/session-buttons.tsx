@@ -7,7 +7,6 @@ import { PanelButton } from './panel';
 
 interface SessionButtonProps {
   variant: 'primary' | 'secondary';
-  isFullWidth?: boolean;
 }
 
 export function AlternativeButton({ label, ...props }: SessionButtonProps & { label?: string }) {
@@ -33,8 +32,14 @@ export function ParkedButton(props: SessionButtonProps) {
   );
 }
 
-export function CancelButton() {
+export function CancelButton({ label }: { label?: string }) {
   const { t } = useTranslation();
   const { cancelSession } = useEndSession();
-  return <PanelButton label={t('common.cancel')} variant="destructive" onPress={cancelSession} />;
+  return (
+    <PanelButton
+      label={label ?? t('common.cancel')}
+      variant="destructive"
+      onPress={cancelSession}
+    />
+  );
 }

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 
 import { MuteButton } from './mute-button';
-import { MAX_DETAIL_FONT_SCALE, Panel } from './panel';
+import { ButtonRow, MAX_DETAIL_FONT_SCALE, Panel } from './panel';
 import { AlternativeButton, CancelButton, ParkedButton } from './session-buttons';
 import { TargetBadges } from './target-badges';
 import type { Directions, RouteDirections } from '../lib/directions';
@@ -65,9 +65,11 @@ export function TripPanel({ session, directions, status }: TripPanelProps) {
     <Panel
       actions={
         <>
-          {canPark(session) && <ParkedButton variant="secondary" isFullWidth />}
-          <CancelButton />
-          <AlternativeButton variant="primary" />
+          {canPark(session) && <ParkedButton variant="secondary" />}
+          <ButtonRow>
+            <CancelButton />
+            <AlternativeButton variant="primary" />
+          </ButtonRow>
         </>
       }
     >

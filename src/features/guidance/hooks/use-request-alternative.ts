@@ -6,16 +6,17 @@ import { useFeedStore } from '@/features/feed/store';
 import { useLocationStore } from '@/features/location/store';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
 import type { Preferences } from '@/features/preferences/lib/preferences';
+import type { Measurement } from '@/features/spots/lib/ranking';
 import { useApi } from '@/hooks/use-dependencies';
 
-import { findAlternatives, selectAlternative, type LegDistances } from '../lib/alternatives';
+import { findAlternatives, selectAlternative } from '../lib/alternatives';
 import type { GuidanceSession, GuidanceTarget } from '../lib/session';
 import { dispatchSessionEvent, useGuidanceStore } from '../store';
 
 /** A moving driver cannot wait for the usual timeout; the straight line ranks well enough. */
 const DISTANCES_TIMEOUT_MS = 1_500;
 
-async function measureLeg(api: Api, request: DistancesRequest): Promise<LegDistances> {
+async function measureLeg(api: Api, request: DistancesRequest): Promise<Measurement> {
   const signal = AbortSignal.timeout(DISTANCES_TIMEOUT_MS);
   // A spot without an entry is measured by the straight line.
   const distances = await api.fetchDistances(request, signal).catch(() => ({}));

@@ -1,7 +1,6 @@
+import { isUsableFix } from '@/features/location/lib/position-fix';
 import { useLocationStore } from '@/features/location/store';
 import type { PositionFix } from '@/services/types';
-
-import { isUsableFix } from '../lib/track-position';
 
 /** Returns the current fix, or null if there is none that is accurate enough to guide by. */
 export function useUsableFix(): PositionFix | null {

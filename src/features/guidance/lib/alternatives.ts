@@ -1,19 +1,11 @@
-import type { DistancesBySpotId } from '@/api/types';
 import type { Feed } from '@/features/feed/lib/feed';
 import type { Strategy } from '@/features/preferences/lib/preferences';
 import { findCandidates, type CandidateQuery } from '@/features/spots/lib/candidates';
-import { getSpotDistanceMeters, rankSpots } from '@/features/spots/lib/ranking';
+import { getSpotDistanceMeters, rankSpots, type Measurement } from '@/features/spots/lib/ranking';
 import type { ResolvedSpot } from '@/features/spots/lib/resolve-spot';
-import type { LatLng } from '@/lib/geometry';
 
 import type { GuidanceSession } from './session';
 import { getRejectedSpotIds } from './session-reducer';
-
-/** One leg of the trip: the drive from the car, or the walk from the destination. */
-export interface LegDistances {
-  origin: LatLng;
-  distances: DistancesBySpotId;
-}
 
 export function findAlternatives(
   feed: Feed,
@@ -25,7 +17,7 @@ export function findAlternatives(
 }
 
 /** Returns null if any leg cannot reach the spot. */
-function getTripMeters(candidate: ResolvedSpot, legs: LegDistances[]): number | null {
+function getTripMeters(candidate: ResolvedSpot, legs: Measurement[]): number | null {
   let tripMeters = 0;
   for (const { origin, distances } of legs) {
     const legMeters = getSpotDistanceMeters(candidate, origin, distances);
@@ -35,10 +27,13 @@ function getTripMeters(candidate: ResolvedSpot, legs: LegDistances[]): number | 
   return tripMeters;
 }
 
-/** Scores by the whole remaining trip: the bay just behind the car is a whole block away. */
+/**
+ * Scores by the whole remaining trip, since the bay just behind the car is a whole block away.
+ * `legs` are the drive from the car and any walk from the destination.
+ */
 export function selectAlternative(
   candidates: ResolvedSpot[],
-  legs: LegDistances[],
+  legs: Measurement[],
   strategy: Strategy,
 ): ResolvedSpot | null {
   const reachableCandidates = candidates.flatMap((candidate) => {

@@ -1,7 +1,8 @@
 import type { RelativeSide, Segment, Spot } from '@/api/types';
 import { getAngleDifferenceDegrees, type Coordinates } from '@/lib/geometry';
 
-import { buildEdges, findMinimum, getEdgeLengthMeters, projectOntoEdges } from './polyline';
+import { findMinimum } from './find-minimum';
+import { buildEdges, getEdgeLengthMeters, projectOntoEdges } from './polyline';
 
 /** Coordinates are rounded to about 0.1 m, so the bearing of a shorter edge is meaningless. */
 const MIN_BEARING_EDGE_METERS = 0.3;

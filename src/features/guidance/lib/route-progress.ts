@@ -2,8 +2,9 @@ import { getReliableHeadingDegrees } from '@/features/location/lib/position-fix'
 import { getAngleDifferenceDegrees } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
 
+import { findMinimum } from './find-minimum';
 import { getRemainingSteps, type MeasuredRoute, type Turn } from './measured-route';
-import { findMinimum, projectOntoEdges, type Edge } from './polyline';
+import { projectOntoEdges, type Edge } from './polyline';
 
 /** Progress never decreases, so noise leaves it ahead of the car by up to this distance. */
 const LOOK_BEHIND_METERS = 25;

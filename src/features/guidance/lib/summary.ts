@@ -2,7 +2,7 @@ import type { NumberSide, Spot } from '@/api/types';
 import type { Feed } from '@/features/feed/lib/feed';
 import { getDistanceMeters, type LatLng } from '@/lib/geometry';
 
-import { findMinimum } from './polyline';
+import { findMinimum } from './find-minimum';
 import { findTarget, type GuidanceSession, type GuidanceTarget } from './session';
 
 export interface ParkingSummary {

@@ -1,4 +1,4 @@
-import { getReliableHeadingDegrees } from '@/features/location/lib/position-fix';
+import { getReliableHeadingDegrees, isUsableFix } from '@/features/location/lib/position-fix';
 import { getDistanceMeters } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
 
@@ -12,11 +12,8 @@ import {
   type RouteTracking,
 } from './session';
 
-export const ARRIVING_METERS = 150;
-export const ARRIVED_METERS = 50;
-
-/** A less accurate fix comes from a cell tower or from approximate location, and is ignored. */
-const MAX_USABLE_FIX_METERS = 100;
+const ARRIVING_METERS = 150;
+const ARRIVED_METERS = 50;
 
 /** A reflected signal displaces one or two fixes; a wrong turn displaces all of them. */
 const REROUTE_FIX_COUNT = 3;
@@ -85,11 +82,14 @@ function getState(session: GuidanceSession, fix: PositionFix): ActiveState {
 
 /** Sets the state from the distance that remains. */
 export function updateState(session: GuidanceSession, fix: PositionFix): GuidanceSession {
-  return { ...session, state: getState(session, fix) };
-}
-
-export function isUsableFix(fix: PositionFix): boolean {
-  return (fix.accuracyMeters ?? 0) <= MAX_USABLE_FIX_METERS;
+  const state = getState(session, fix);
+  // The "no fitting spot" message must not hide the arrival card from a driver who drove on.
+  const isMessageOutdated = state !== session.state && session.alternativeSearch === 'empty';
+  return {
+    ...session,
+    state,
+    alternativeSearch: isMessageOutdated ? 'idle' : session.alternativeSearch,
+  };
 }
 
 /** Advances along the route, asks for a new one if the car has left it, and updates the state. */

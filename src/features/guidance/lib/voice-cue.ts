@@ -54,6 +54,12 @@ export function getVoiceCue(
   session: GuidanceSession,
   directions: Directions,
 ): VoiceCue | null {
+  if (session.takenPrompt === 'open') {
+    // Turns still matter, but a word about the spot would contradict the prompt and cut it off.
+    if (directions.type !== 'route' || directions.nextStep.type === 'arrive') return null;
+    const isSpotNext = directions.followingStep?.type === 'arrive';
+    return getStepCue(t, session, isSpotNext ? { ...directions, followingStep: null } : directions);
+  }
   if (directions.type === 'route') return getStepCue(t, session, directions);
   if (directions.type !== 'straightLine') return null;
 

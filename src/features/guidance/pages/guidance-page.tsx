@@ -43,7 +43,7 @@ interface BottomPanelProps {
 function BottomPanel(props: BottomPanelProps) {
   const { session } = props;
   if (session.takenPrompt === 'open') return <TakenPrompt session={session} />;
-  if (session.alternativeSearch === 'empty') return <NoAlternativePrompt session={session} />;
+  if (session.alternativeSearch === 'empty') return <NoAlternativePrompt {...props} />;
   return session.state === 'arrived' ? <ArrivalCard {...props} /> : <TripPanel {...props} />;
 }
 
