@@ -41,6 +41,7 @@ def test_a_suffix_beyond_the_boundary_does_not_fall_back_to_the_plain_number():
         pytest.param("Rue Buot", "Rue Biot", id="one letter apart"),
         pytest.param("Rue Léon", "Rue Léon Droux", id="prefix"),
         pytest.param("Rue Martel", "Rue Charles Martel", id="last word"),
+        pytest.param("Rue Jean Dumas", "Rue Jean-Baptiste Dumas", id="first and last words"),
         pytest.param("Rue de Clichy", "Avenue de Clichy", id="another type"),
         pytest.param("Rue Rome", "Rue de Rome", id="another article"),
         pytest.param("Rue Le Mercier", "Rue Lemercier", id="another spacing"),
@@ -84,6 +85,18 @@ def test_typing_past_an_outside_name_reaches_the_longer_one_inside():
 )
 def test_an_address_that_was_not_imported_gives_nothing(query):
     geocoder = build_geocoder(build_street("Avenue de Clichy", [12]))
+
+    assert search_labels(geocoder, query) == []
+
+
+@pytest.mark.parametrize(
+    "query", ["rue de rome 75008", "75008 rue de rome", "rue de rome 8e", "rue de rome paris 8 eme"]
+)
+def test_the_part_of_a_street_in_an_uncovered_arrondissement_gives_nothing(query):
+    geocoder = build_geocoder(
+        build_street("Rue de Rome", [101]),
+        build_street("Rue de Rome", [21], postcode="75008", **OUTSIDE),
+    )
 
     assert search_labels(geocoder, query) == []
 

@@ -8,6 +8,7 @@ from creneau.schemas.geocoding import AddressSuggestion
 from creneau.services.geocoding.geocoder import MAX_SUGGESTION_COUNT
 from tests.support.addresses import (
     INSIDE,
+    OUTSIDE,
     build_address,
     build_geocoder,
     build_street,
@@ -105,6 +106,27 @@ def test_accepts_a_trailing_locality_whole_or_partly_typed(locality):
     assert search_labels(GEOCODER, f"12 rue nollet, {locality}") == ["12 Rue Nollet"]
 
 
+@pytest.mark.parametrize("ordinal", ["17e", "17ème", "17 eme", "17ieme", "17 ième", "17 e", "17ie"])
+def test_accepts_an_arrondissement_whole_or_partly_typed(ordinal):
+    assert search_labels(GEOCODER, f"12 rue nollet {ordinal}") == ["12 Rue Nollet"]
+
+
+@pytest.mark.parametrize(
+    ("postcode", "ordinal"), [("75001", "1er"), ("75008", "8e"), ("75116", "16e")]
+)
+def test_an_arrondissement_selects_its_postcode(postcode, ordinal):
+    geocoder = build_geocoder([build_address(), build_address(number=2, postcode=postcode)])
+
+    [suggestion] = geocoder.search_addresses(f"rue nollet {ordinal}")
+
+    assert suggestion.address == f"Rue Nollet, {postcode} Paris"
+
+
+@pytest.mark.parametrize("street", ["rue nollet", "rue nol", "rue nollet paris"])
+def test_accepts_a_leading_postcode(street):
+    assert search_labels(GEOCODER, f"75017 12 {street}") == ["12 Rue Nollet"]
+
+
 @pytest.mark.parametrize(
     ("query", "expected_label"),
     [
@@ -130,6 +152,8 @@ def test_digits_and_the_city_can_be_part_of_a_street_name(query, expected_label)
         ("12 cour st", "12 Cour Saint-Pierre"),
         ("12 rue rostropovitch", "12 Rue Mstislav Rostropovitch"),
         ("12 rue jouffroy 75017", "12 Rue Jouffroy d'Abbans"),
+        ("12 place du docteur lob", "12 Place du Docteur Félix Lobligeois"),
+        ("place du docteur lobligeois", "Place du Docteur Félix Lobligeois"),
     ],
 )
 def test_completes_a_partial_street_name(query, expected_label):
@@ -165,6 +189,23 @@ def test_a_name_that_starts_with_the_prefix_ranks_above_one_that_contains_it():
     )
 
     assert search_labels(geocoder, "1 rue rou") == ["1 Rue Rouvet", "1 Rue Albert Roussel"]
+
+
+def test_a_bare_street_type_is_a_prefix_even_if_a_street_has_that_name():
+    geocoder = build_geocoder(
+        build_street("Cité Lemercier", [4]), build_street("Rue de la Cité", [4], **OUTSIDE)
+    )
+
+    assert search_labels(geocoder, "4 cité") == ["4 Cité Lemercier"]
+
+
+@pytest.mark.parametrize("query", ["60 rue de la", "60 rue de la c"])
+def test_a_prefix_with_other_articles_ranks_below_the_prefix_as_written(query):
+    geocoder = build_geocoder(
+        build_street("Rue la Condamine", [58, 60]), build_street("Rue de la Crèche", [60])
+    )
+
+    assert search_labels(geocoder, query) == ["60 Rue de la Crèche", "60 Rue la Condamine"]
 
 
 @pytest.mark.parametrize("query", ["rue nollet", "nol", "rue nolet", "rue nollet 17e"])

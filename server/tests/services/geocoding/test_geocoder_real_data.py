@@ -40,8 +40,9 @@ def test_every_covered_address_is_found_from_its_label(paris, geocoder):
         "{0.number}{0.suffix} {0.street_name}",
         "{0.number} {0.suffix} {0.street_name}, {0.postcode} {0.city}",
         "{0.street_name} {0.number} {0.suffix}",
+        "{0.postcode} {0.number} {0.suffix} {0.street_name}",
     ],
-    ids=["number first", "with locality", "number last"],
+    ids=["number first", "with locality", "number last", "postcode first"],
 )
 def test_no_address_from_the_rest_of_paris_gives_anything(paris, geocoder, template):
     queries = [template.format(address) for address in paris.outside]
@@ -50,9 +51,25 @@ def test_no_address_from_the_rest_of_paris_gives_anything(paris, geocoder, templ
     assert [query for query in queries if geocoder.search_addresses(query)] == []
 
 
-@pytest.mark.parametrize("query", ["10 rue de Rivoli", "20 rue de Rome", "150 rue Legendre"])
+@pytest.mark.parametrize(
+    "query",
+    ["10 rue de Rivoli", "20 rue de Rome", "150 rue Legendre", "4 rue Abel", "rue de Rome 8e"],
+)
 def test_a_well_known_address_outside_gives_nothing(geocoder, query):
     assert search_labels(geocoder, query) == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("3 square", "3 Square Claude Debussy"),
+        ("4 cité", "4 Cité Lemercier"),
+        ("60 rue de la", "60 Rue la Condamine"),
+        ("60 rue de la c", "60 Rue la Condamine"),
+    ],
+)
+def test_a_covered_address_is_listed_while_it_is_typed(geocoder, query, expected_label):
+    assert expected_label in search_labels(geocoder, query)
 
 
 def test_only_the_odd_side_of_avenue_de_clichy_is_found(geocoder):

@@ -72,20 +72,20 @@ class Geocoder:
 
     def _get_streets(self, reading: Reading, matches: list[NameMatch]) -> list[Street]:
         cities = reading.locality.cities
-        streets = dict.fromkeys(self._streets[match.name_index] for match in sorted(matches))
+        streets = dict.fromkeys(self._streets[match.name_index] for match in matches)
         return [street for street in streets if cities is None or street.city in cities]
 
 
 def _build_suggestions(reading: Reading, streets: list[Street]) -> Iterator[AddressSuggestion]:
-    postcode = reading.locality.postcode
+    suffix = reading.locality.postcode_suffix
     if reading.house_number is None:
         for street in streets:
-            if addresses := _filter_by_postcode(street.covered_addresses, postcode):
+            if addresses := _filter_by_postcode(street.covered_addresses, suffix):
                 yield _build_suggestion(street.name, addresses[len(addresses) // 2])
         return
 
     for street, house_number in _resolve_house_number(reading.house_number, streets):
-        for address in _filter_by_postcode(street.get_covered_addresses(house_number), postcode):
+        for address in _filter_by_postcode(street.get_covered_addresses(house_number), suffix):
             yield _build_suggestion(f"{house_number.label} {street.name}", address)
 
 
@@ -108,9 +108,9 @@ def _resolve_house_number(
 
 
 def _filter_by_postcode(
-    addresses: list[AddressRecord], postcode: str | None
+    addresses: list[AddressRecord], postcode_suffix: str
 ) -> list[AddressRecord]:
-    return [address for address in addresses if postcode in (None, address.postcode)]
+    return [address for address in addresses if address.postcode.endswith(postcode_suffix)]
 
 
 def _build_suggestion(label: str, address: AddressRecord) -> AddressSuggestion:

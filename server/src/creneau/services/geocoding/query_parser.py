@@ -12,16 +12,18 @@ MAX_LOCALITY_WORD_COUNT = 8
 
 _HOUSE_NUMBER = re.compile(r"([0-9]{1,4})([a-z][a-z0-9]*)?")
 _POSTCODE = re.compile(r"[0-9]{5}")
-_ORDINAL = re.compile(r"[0-9]{1,2}(e|er|eme)")
-# An arrondissement, a postcode still being typed or the country: none narrows the search.
-_IGNORED_LOCALITY_WORD = re.compile(rf"[0-9]{{1,4}}|{_ORDINAL.pattern}|arrondissement|france")
+# An arrondissement: "1er", "17e", "17 eme" or "17ieme", whole or partly typed.
+_ORDINAL = re.compile(r"\b([0-9]{1,2}) ?(?:er|e|em|eme|i|ie|iem|ieme)\b")
+# These do not narrow the search. The digits are a postcode or an ordinal still being typed.
+_IGNORED_LOCALITY_WORD = re.compile(r"[0-9]{1,4}|arrondissement|france")
 # "n° 12" and "12-14" both mean number 12.
 _NUMBER_SIGN = re.compile(r"\bn ?[°ºo] ?(?=[0-9])", re.IGNORECASE)
 _NUMBER_RANGE = re.compile(r"^\s*([0-9]+)[-/][0-9]+\b")
 
 
 class Locality(NamedTuple):
-    postcode: str | None = None
+    postcode_suffix: str
+    """A whole postcode, an arrondissement's last two digits (75016 and 75116), or empty."""
     cities: frozenset[str] | None = None
 
 
@@ -52,9 +54,11 @@ class QueryParser:
         city, or "Place du 22 Novembre 1943" from a street followed by its number.
         """
         words = split_words(_NUMBER_RANGE.sub(r"\1", _NUMBER_SIGN.sub("", query)))
+        leading_postcode = words[:1] if words and _POSTCODE.fullmatch(words[0]) else ()
+        words = words[len(leading_postcode) :]
         for locality_word_count in range(min(len(words), MAX_LOCALITY_WORD_COUNT + 1)):
             locality_index = len(words) - locality_word_count
-            locality = self._parse_locality(words[locality_index:])
+            locality = self._parse_locality(leading_postcode + words[locality_index:])
             if locality is not None:
                 yield from self._parse_address(
                     words[:locality_index], locality, has_locality=locality_word_count > 0
@@ -87,14 +91,16 @@ class QueryParser:
         return HouseNumber(int(match[1]), suffix)
 
     def _parse_locality(self, words: Words) -> Locality | None:
-        postcode = None
+        text = " ".join(words)
+        ordinal = _ORDINAL.search(text)
+        postcode_suffix = ordinal[1].zfill(2) if ordinal else ""
         city_words = []
-        for word in words:
+        for word in _ORDINAL.sub("", text).split():
             if _POSTCODE.fullmatch(word):
-                postcode = word
+                postcode_suffix = word
             elif not _IGNORED_LOCALITY_WORD.fullmatch(word):
                 city_words.append(word)
         if not city_words:
-            return Locality(postcode)
+            return Locality(postcode_suffix)
         cities = self._cities_by_prefix.get(" ".join(city_words))
-        return Locality(postcode, cities) if cities else None
+        return Locality(postcode_suffix, cities) if cities else None

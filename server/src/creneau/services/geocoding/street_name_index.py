@@ -27,12 +27,15 @@ class NameMatch(NamedTuple):
     """Sorts best first: by how much of the name was typed, then by the order of the names."""
 
     skipped_word_count: int
-    """Leading words of the name that the query omits: 1 for "rue Buffet" (Bernard Buffet)."""
+    """Words of the name that the query omits: 1 for "rue Buffet" (Bernard Buffet)."""
     name_index: int
 
 
 class StreetNameIndex:
-    """An immutable index of street names, whose first word is taken as the street type."""
+    """An immutable index of street names, whose first word is taken as the street type.
+
+    Every search returns its best match first.
+    """
 
     def __init__(self, names: Iterable[str]) -> None:
         self._street_types: set[str] = set()
@@ -54,6 +57,9 @@ class StreetNameIndex:
         words = expand_abbreviations(typed_words)
         if matches := self._matches_by_full_name.get(words):
             return matches
+        # A bare "cité" is the start of "Cité Lemercier" rather than the whole of "Rue de la Cité".
+        if len(words) == 1 and words[0] in self._street_types:
+            return []
         short_words = remove_articles(words)
         matches = self._matches_by_short_name.get(short_words)
         return matches or self._matches_by_untyped_name.get(short_words, [])
@@ -67,28 +73,28 @@ class StreetNameIndex:
         endings = [f"{words[-1]} "]
         if not is_last_word_complete:
             endings = [typed_words[-1], *endings]
-        for leading_words in (words[:-1], remove_articles(words)[:-1]):
-            matches = [
+        # "rue de la c" starts "Rue de la Crèche" as written, then "Rue la Condamine".
+        matches = []
+        for leading_words in dict.fromkeys((words[:-1], remove_articles(words)[:-1])):
+            matches += sorted(
                 match
                 for ending in endings
                 for spelling in self._get_spellings(" ".join((*leading_words, ending)))
                 for match in self._matches_by_spelling[spelling]
-            ]
-            if matches:
-                return matches
-        return []
+            )
+        return matches
 
     def find_similar(self, typed_words: Words, typo_count: int) -> list[NameMatch]:
         """Match the names within `typo_count` edits of `typed_words`, ignoring spaces."""
         words = expand_abbreviations(typed_words)
         if sum(map(len, self._get_name_words(words))) < MIN_NAME_LETTERS_BY_TYPO_COUNT[typo_count]:
             return []
-        return [
+        return sorted(
             match
             for letters in {"".join(words), "".join(remove_articles(words))}
             for similar_letters in self._get_similar_letters(letters, typo_count)
             for match in self._matches_by_letters[similar_letters]
-        ]
+        )
 
     def _add_name(self, name: str, name_index: int) -> None:
         words = expand_abbreviations(split_words(name))
@@ -101,9 +107,9 @@ class StreetNameIndex:
             self._street_types.update(street_type)
             self._matches_by_untyped_name[name_words].append(match)
             spellings[words[1:]] = match
-        for skipped_word_count in range(len(name_words)):
-            last_words = name_words[skipped_word_count:]
-            for spelling in (last_words, (*street_type, *last_words)):
+        for kept_words in _shorten_name(name_words):
+            skipped_word_count = len(name_words) - len(kept_words)
+            for spelling in (kept_words, (*street_type, *kept_words)):
                 spellings.setdefault(spelling, NameMatch(skipped_word_count, name_index))
 
         for spelling, spelling_match in spellings.items():
@@ -134,3 +140,11 @@ class StreetNameIndex:
     def _get_name_words(self, words: Words) -> Words:
         untyped_words = words[1:] if words[0] in self._street_types else words
         return tuple(word for word in untyped_words if word not in ARTICLES)
+
+
+def _shorten_name(name_words: Words) -> Iterator[Words]:
+    """Yield each ending of the name, alone and after the first word: "Docteur Lobligeois"."""
+    for start_index in range(len(name_words)):
+        yield name_words[start_index:]
+        if start_index > 1:
+            yield (name_words[0], *name_words[start_index:])
