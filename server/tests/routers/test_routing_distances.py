@@ -85,6 +85,20 @@ def test_walks_the_shortest_way(client, ingest_snapshot, origin, expected_meters
     assert distances["s-1"] == pytest.approx(expected_meters, abs=2)
 
 
+@pytest.mark.parametrize(
+    ("travel_mode", "expected_meters"), [("walking", 29 + 56), ("driving", 56)]
+)
+def test_only_a_walk_includes_the_leg_from_the_origin_to_the_street(
+    client, ingest_snapshot, travel_mode, expected_meters
+):
+    spot = build_east_spot(SOUTHBOUND_STREET, lat=48.8845)
+    ingest_snapshot(build_street_snapshot(SOUTHBOUND_STREET, spot))
+
+    distances = get_distances(client, (48.885, 2.3216), travelMode=travel_mode)
+
+    assert distances["s-1"] == pytest.approx(expected_meters, abs=2)
+
+
 def test_walks_through_a_footway_that_joins_in_the_middle_of_the_segment(client, ingest_snapshot):
     street = [[48.886, 2.322], [48.888, 2.322]]
     ingest_snapshot(build_street_snapshot(street, build_east_spot(street, lat=48.8871)))

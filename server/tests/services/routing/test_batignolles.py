@@ -1,6 +1,7 @@
 """Routes from three origins to each of the 1,911 real spots."""
 
 import asyncio
+import heapq
 import random
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -17,6 +18,7 @@ from creneau.services.feed.inventory import Inventory, build_inventory
 from creneau.services.geometry import Bounds, CenterLine, measure_straight_distance
 from creneau.services.routing.service import RoutingService
 from creneau.services.routing.street_import import build_graphs
+from tests.support.paris_addresses import load_paris_addresses
 from tests.support.street_map import find_illegal_edges, read_ways
 
 # Position and heading: north-west and east of the coverage, and in the middle of it.
@@ -140,6 +142,34 @@ def test_distances_agree_with_the_routes(trips):
     errors_meters = [abs(trip.distance_meters - trip.route.distance_meters) for trip in trips]
 
     assert max(errors_meters) <= MAX_DISTANCE_ERROR_METERS
+
+
+def project_onto_street(spot: SpotRecord, inventory: Inventory) -> Position:
+    center_line = CenterLine(inventory.segments[spot.segment_id].geometry)
+    return center_line.get_position(center_line.find_offset((spot.lat, spot.lng)))
+
+
+def test_no_walk_from_an_address_is_shorter_than_the_straight_line(
+    service, inventory, data_directory
+):
+    addresses = load_paris_addresses(data_directory).inside
+    walk_ends = {spot.id: project_onto_street(spot, inventory) for spot in inventory.spots.values()}
+    assert len(addresses) > 3000
+
+    for address in addresses:
+        origin = (address.lat, address.lng)
+        straight_distances = {
+            spot_id: measure_straight_distance(origin, end) for spot_id, end in walk_ends.items()
+        }
+        nearest_ids = heapq.nsmallest(20, straight_distances, key=straight_distances.get)
+
+        distances = asyncio.run(
+            service.measure_distances(origin, None, TravelMode.WALKING, inventory, nearest_ids)
+        )
+
+        for spot_id, distance in distances.items():
+            min_distance = straight_distances[spot_id] - MAX_DISTANCE_ERROR_METERS
+            assert distance >= min_distance, (address, spot_id)
 
 
 def test_a_walk_is_about_as_long_as_the_straight_line(service, inventory):

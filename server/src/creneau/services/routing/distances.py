@@ -9,7 +9,7 @@ from creneau.services.routing.graph import Graph, Waypoint
 from creneau.services.routing.spot_location import LENGTH_TOLERANCE_METERS, SpotLocation
 
 # Destinations per OSRM table. A table of this size blocks the event loop for under 2 ms.
-BATCH_SIZE = 32
+BATCH_SIZE = 24
 
 
 async def measure_spot_distances(

@@ -81,6 +81,7 @@ class Graph:
             geometries="geojson",
             overview="false",
         )
+        parameters.skip_waypoints = True
         try:
             leg = self._engine.Route(parameters)["routes"][0]["legs"][0]
         except RuntimeError as error:
