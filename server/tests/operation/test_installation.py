@@ -61,7 +61,7 @@ def test_an_installed_server_migrates_imports_and_serves(environment, tmp_path, 
         }
         for arguments in (["migrate"], ["import-streets", GRID_OSM_PATH]):
             run_command(executable, *arguments, cwd=tmp_path, environment=environment)
-        with run_server(environment, executable=executable) as server:
+        with run_server(environment, command=[executable]) as server:
             feed = server.get("/feed").json()
 
     assert [spot["id"] for spot in feed["spots"]] == ["s-1"]

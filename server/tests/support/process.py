@@ -16,7 +16,8 @@ from typing import Any
 
 import httpx
 
-CRENEAU_EXECUTABLE = Path(sys.executable).with_name("creneau")
+# With its interpreter: `poetry -C` gives the script a relative shebang, which fails elsewhere.
+CRENEAU_COMMAND = (Path(sys.executable), Path(sys.executable).with_name("creneau"))
 
 # Reached only on failure, so it can be long enough for a heavily loaded machine.
 _TIMEOUT_SECONDS = 90
@@ -98,10 +99,10 @@ def run_http_process(
 
 @contextmanager
 def run_server(
-    environment: Mapping[str, str], worker_count: int = 1, executable: Path = CRENEAU_EXECUTABLE
+    environment: Mapping[str, str], worker_count: int = 1, command: Sequence[Path] = CRENEAU_COMMAND
 ) -> Iterator[ServerProcess]:
     with run_http_process(
-        [executable, "serve", "--workers", str(worker_count)], environment
+        [*command, "serve", "--workers", str(worker_count)], environment
     ) as server:
         if worker_count > 1:
             # The first response proves only that one worker has started.
