@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { SpotRecord } from '../../dev/feed-server/snapshot';
+import { selectDestination } from '../support/destinations';
 import { expect, test } from '../support/fixtures';
 
 const EIFFEL_TOWER = { lat: 48.8584, lng: 2.2945 };
@@ -24,6 +25,17 @@ test('map: live', { tag: '@real-data' }, async ({ page, app, saveScreenshots }) 
   await getFirstSuggestion(page).click();
   await expect(page.getByText(/On your (left|right)/)).toBeVisible();
   await saveScreenshots('spot-free');
+});
+
+test('map: destination set', async ({ page, app, saveScreenshots }) => {
+  await app.open();
+  await selectDestination(page, '12 Rue Nollet');
+  await expect(getFirstSuggestion(page)).toContainText('walk');
+  await saveScreenshots('map-destination');
+
+  await app.setDevice({ locationAccess: 'blocked' });
+  await expect(page.getByRole('button', { name: 'Enable location' })).toBeVisible();
+  await saveScreenshots('map-destination-location-denied');
 });
 
 test('map: first load', async ({ page, app, saveScreenshots }) => {

@@ -85,7 +85,7 @@ export interface Haptics {
 }
 
 export type MapCamera =
-  | { type: 'bounds'; positions: LatLng[] }
+  | { type: 'bounds'; positions: LatLng[]; isTight?: boolean }
   | { type: 'center'; center: LatLng; zoom: number; headingDegrees: number; pitchDegrees: number };
 
 export interface MapSegment {
@@ -110,7 +110,7 @@ export interface MapViewProps {
   /**
    * Applied, with an animation, whenever the object or `padding` changes; null leaves the camera
    * where it is. `zoom` is on Google's scale (256-point tiles). `bounds` is north-up and flat,
-   * keeps a margin for pins and does not zoom in beyond 18.
+   * keeps a margin for pins unless `isTight`, and does not zoom in beyond 18.
    */
   camera: MapCamera | null;
   /** Heights, in points, of the overlays that cover the map. The camera centres between them. */

@@ -177,6 +177,7 @@ describe('camera', () => {
     expect(screen.getByText('Not yet available here')).toBeOnTheScreen();
     expect(getMapProps().camera).toEqual({
       type: 'bounds',
+      isTight: true,
       positions: buildSquare(1000).map(toLatLng),
     });
   });

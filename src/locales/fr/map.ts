@@ -7,7 +7,7 @@ export const map: typeof english = {
   clearDestination: 'Effacer la destination',
   live: 'En direct · {{age}}',
   updated: 'Mise à jour {{age}}',
-  feedError: 'Actualisation impossible — on réessaie',
+  feedError: 'Échec de l’actualisation, nouvel essai',
   recenter: 'Recentrer la carte',
   legend: {
     high: '3+',

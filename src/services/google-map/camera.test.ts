@@ -19,6 +19,14 @@ it.each([
   expect(toPoints(1000, camera.zoom)).toBeCloseTo(expectedPoints, 0);
 });
 
+it('leaves no room for pins around tight bounds', () => {
+  const positions = [ORIGIN, buildPosition(100, 1000)];
+
+  const camera = toNativeCamera({ type: 'bounds', positions, isTight: true }, VIEWPORT);
+
+  expect(toPoints(1000, camera.zoom)).toBeCloseTo(390 - 24, 0);
+});
+
 it('centres a single position at zoom 18, north-up and flat', () => {
   const camera = toNativeCamera({ type: 'bounds', positions: [ORIGIN] }, VIEWPORT);
 

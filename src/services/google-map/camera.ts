@@ -19,7 +19,8 @@ const TILE_SIZE = 256;
 const MAX_BOUNDS_ZOOM = 18;
 
 /** In points on each side, so that a pin on the edge of the bounds is fully visible. */
-const BOUNDS_MARGIN = PIN_LAYOUT.height;
+const PIN_MARGIN = PIN_LAYOUT.height;
+const TIGHT_MARGIN = 12;
 
 /** The margin never takes more than this fraction of a viewport that overlays have made small. */
 const MAX_MARGIN_RATIO = 0.5;
@@ -29,13 +30,13 @@ function projectLatitude(lat: number): number {
   return Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
 }
 
-function getFittingZoom(worldFraction: number, viewportLength: number): number {
-  const margin = Math.min(2 * BOUNDS_MARGIN, viewportLength * MAX_MARGIN_RATIO);
-  return Math.log2((viewportLength - margin) / (TILE_SIZE * worldFraction));
+function getFittingZoom(worldFraction: number, viewportLength: number, margin: number): number {
+  const totalMargin = Math.min(2 * margin, viewportLength * MAX_MARGIN_RATIO);
+  return Math.log2((viewportLength - totalMargin) / (TILE_SIZE * worldFraction));
 }
 
 /** `fitToCoordinates` is not used: it has no zoom limit, and on Android it alters the padding. */
-function fitBounds(positions: LatLng[], viewport: Viewport): Camera | null {
+function fitBounds(positions: LatLng[], viewport: Viewport, margin: number): Camera | null {
   if (positions.length === 0 || viewport.width <= 0 || viewport.height <= 0) return null;
 
   const latitudes = positions.map(({ lat }) => lat);
@@ -46,8 +47,8 @@ function fitBounds(positions: LatLng[], viewport: Viewport): Camera | null {
     center: { latitude: (south + north) / 2, longitude: (west + east) / 2 },
     zoom: Math.min(
       MAX_BOUNDS_ZOOM,
-      getFittingZoom((east - west) / 360, viewport.width),
-      getFittingZoom(projectLatitude(north) - projectLatitude(south), viewport.height),
+      getFittingZoom((east - west) / 360, viewport.width, margin),
+      getFittingZoom(projectLatitude(north) - projectLatitude(south), viewport.height, margin),
     ),
     heading: 0,
     pitch: 0,
@@ -56,7 +57,9 @@ function fitBounds(positions: LatLng[], viewport: Viewport): Camera | null {
 
 /** Returns null for bounds that are empty or have no viewport to fit in. */
 export function toNativeCamera(camera: MapCamera, viewport: Viewport): Camera | null {
-  if (camera.type === 'bounds') return fitBounds(camera.positions, viewport);
+  if (camera.type === 'bounds') {
+    return fitBounds(camera.positions, viewport, camera.isTight ? TIGHT_MARGIN : PIN_MARGIN);
+  }
   return {
     center: toNativeLatLng(camera.center),
     zoom: camera.zoom,

@@ -21,9 +21,9 @@ export function StatusPill({ icon, color, title, detail }: StatusPillProps) {
     <View role="status" accessible style={styles.pill}>
       <Icon name={icon} size={16} color={color} />
       <View style={styles.texts}>
-        <OverlayText isTabular>{title}</OverlayText>
+        <OverlayText isTabular={detail === undefined}>{title}</OverlayText>
         {detail !== undefined && (
-          <OverlayText variant="caption" color="textSecondary" isTabular>
+          <OverlayText variant="caption" color="textSecondary">
             {detail}
           </OverlayText>
         )}

@@ -27,9 +27,11 @@ export function SuggestionList({ suggestions, title, onSelectSpot }: SuggestionL
         <AppText variant="cardTitle" role="heading" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t(`spots.vehicleSize.${vehicleSize}`)}
-        </AppText>
+        {suggestions && (
+          <AppText variant="caption" color="textSecondary">
+            {t(`spots.vehicleSize.${vehicleSize}`)}
+          </AppText>
+        )}
       </View>
       {suggestions ? (
         <View>

@@ -20,6 +20,7 @@ interface SuggestionSheetProps extends SheetLayoutProps {
   state: MapState;
   onSelectSpot: (spotId: string) => void;
   onRecenter: () => void;
+  hasRoomForLegend: boolean;
 }
 
 function getTitleKey({ feed, anchor, destination }: MapState) {
@@ -32,6 +33,7 @@ export function SuggestionSheet({
   state,
   onSelectSpot,
   onRecenter,
+  hasRoomForLegend,
   ...layoutProps
 }: SuggestionSheetProps) {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ export function SuggestionSheet({
 
   const controls = (
     <View style={styles.controls}>
-      {state.feed && <MapLegend />}
+      {state.feed && hasRoomForLegend && <MapLegend />}
       <IconButton
         icon="locate"
         variant="floating"

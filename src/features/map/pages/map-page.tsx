@@ -17,9 +17,13 @@ import { SuggestionSheet } from '../components/suggestion-sheet';
 import { useMapCamera } from '../hooks/use-map-camera';
 import { useMapState } from '../hooks/use-map-state';
 
+/** In points. On a shorter strip of map the legend would hide the pins; collapsing the sheet shows it. */
+const MIN_MAP_HEIGHT_WITH_LEGEND = 170;
+
 export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList, 'Map'>) {
   const state = useMapState();
   const insets = useSafeAreaInsets();
+  const [pageHeight, handlePageLayout] = useLayoutHeight();
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
   const [coveredHeight, setCoveredHeight] = useState(0);
 
@@ -33,7 +37,7 @@ export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList
   const sheetProps = { state, headerHeight, onCoveredHeightChange: setCoveredHeight };
 
   return (
-    <View style={styles.page}>
+    <View style={styles.page} onLayout={handlePageLayout}>
       <AvailabilityMap
         state={state}
         selection={selection}
@@ -52,7 +56,12 @@ export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList
       {selection ? (
         <DetailSheet {...sheetProps} selection={selection} onClose={() => selectSpot(undefined)} />
       ) : (
-        <SuggestionSheet {...sheetProps} onSelectSpot={selectSpot} onRecenter={recenterCamera} />
+        <SuggestionSheet
+          {...sheetProps}
+          onSelectSpot={selectSpot}
+          onRecenter={recenterCamera}
+          hasRoomForLegend={pageHeight - headerHeight - coveredHeight >= MIN_MAP_HEIGHT_WITH_LEGEND}
+        />
       )}
       <ResumePrompt />
     </View>
