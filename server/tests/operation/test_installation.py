@@ -25,7 +25,8 @@ def run_command(*command, cwd, environment=None):
 
 
 def build_wheel(directory):
-    run_command(find_uv_bin(), "build", "--wheel", "-o", directory, SERVER_DIRECTORY, cwd=directory)
+    build_arguments = ["build", "--wheel", "--python", sys.executable, "-o", directory]
+    run_command(find_uv_bin(), *build_arguments, SERVER_DIRECTORY, cwd=directory)
     return next(directory.glob("*.whl"))
 
 
