@@ -19,6 +19,16 @@ test(
   },
 );
 
+test('the suggestions are still in view after a visit to another screen', async ({ page, app }) => {
+  await app.open();
+  await expect(getSuggestions(page)).toHaveCount(3);
+
+  await page.getByRole('button', { name: 'Where are you going?' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getSuggestions(page).last()).toBeInViewport({ ratio: 0.9 });
+});
+
 test('acceptance 2: a van is offered no compact-sized spot', async ({ page, app, feed }) => {
   await feed.setSpots(feed.snapshot.spots.map((spot) => ({ ...spot, maxVehicleSize: 'compact' })));
 

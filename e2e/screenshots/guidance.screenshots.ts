@@ -89,7 +89,7 @@ test('guidance: no route', async ({ page, app, feed, consoleMonitor, saveScreens
     route.fulfill({ status: 500, json: {}, headers: { 'access-control-allow-origin': '*' } }),
   );
   const [spot] = await startDistantGuidance({ page, app, feed }, 1);
-  await expect(page.getByText('Follow the arrow')).toBeVisible();
+  await expect(page.getByText('In a straight line')).toBeVisible();
   await saveScreenshots('guidance-straight-line');
 
   await app.moveCar(movePosition(spot!, 30, 200));

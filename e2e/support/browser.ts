@@ -2,6 +2,7 @@ import type { BrowserContextOptions } from '@playwright/test';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+export const WIDE_PHONE_VIEWPORT = { width: 430, height: 932 };
 
 /** Software WebGL, so that the map is drawn the same way with or without a GPU. */
 export const BROWSER_ARGUMENTS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { findAccessibilityViolations } from './accessibility';
 import type { AppDriver } from './app-driver';
-import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './browser';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT, WIDE_PHONE_VIEWPORT } from './browser';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -11,12 +11,13 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const QUIET_PERIOD_MS = 250;
 /** A spinner never stops changing the DOM. */
 const SETTLE_TIMEOUT_MS = 2500;
-/** Six phones side by side. */
-const OVERVIEW_WIDTH_PX = 2300;
+/** The eight variants of one theme side by side. */
+const OVERVIEW_WIDTH_PX = 3200;
 
 const LAYOUTS = [
   { layoutName: 'regular', viewport: PHONE_VIEWPORT, textScale: 1 },
   { layoutName: 'small', viewport: SMALL_PHONE_VIEWPORT, textScale: 1 },
+  { layoutName: 'wide', viewport: WIDE_PHONE_VIEWPORT, textScale: 1 },
   { layoutName: 'large-text', viewport: PHONE_VIEWPORT, textScale: 2 },
 ];
 const LANGUAGE_TAGS = { en: 'en-GB', fr: 'fr-FR' };

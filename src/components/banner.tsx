@@ -24,7 +24,7 @@ export function Banner({ icon, title, message, tone = 'warning', action }: Banne
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
       <View style={styles.content}>
-        <AppText variant="captionStrong">{title}</AppText>
+        <AppText variant={action ? 'bodyStrong' : 'captionStrong'}>{title}</AppText>
         {message !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {message}
@@ -44,5 +44,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   content: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -SPACING.sm },
+  action: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    marginBottom: -SPACING.sm,
+  },
 });

@@ -30,8 +30,8 @@ export const guidance = {
     locating: 'Waiting for your position…',
   },
   straightLine: {
-    title: 'Follow the arrow',
-    retrying: 'Straight line · still looking for a route',
+    title: 'In a straight line',
+    retrying: 'Still looking for a route',
   },
   notice: {
     weakSignal: 'Weak GPS signal',
@@ -53,6 +53,7 @@ export const guidance = {
     odd: 'Spot on the odd-numbered side',
     even: 'Spot on the even-numbered side',
     remaining: '{{distance}} to go',
+    afterTurn: '{{distance}}, after the turn',
     alongside: 'You’re there',
   },
   taken: {

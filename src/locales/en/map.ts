@@ -8,7 +8,7 @@ export const map = {
   feedError: 'Can’t refresh availability — retrying',
   recenter: 'Recentre the map',
   legend: {
-    high: '3+',
+    high: '3+ spots',
     low: '1–2',
     none: '0',
     description:

@@ -21,7 +21,7 @@ export const spots = {
     suv: 'SUV',
     van: 'Utility van',
   },
-  status: { free: 'Free', taken: 'Taken', unknown: 'Unconfirmed' },
+  status: { free: 'Available', taken: 'Taken', unknown: 'Unconfirmed' },
   numberSide: { odd: 'Odd-numbered side', even: 'Even-numbered side' },
   walkingTime: '{{duration}} walk',
   indicativeNotice:

@@ -11,12 +11,12 @@ export const about: typeof english = {
   privacy: {
     title: 'Confidentialité',
     location: {
-      title: 'Utilisée uniquement quand l’app est ouverte',
+      title: 'Position utilisée uniquement quand l’app est ouverte',
       description:
         'Votre position sert à vous situer sur la carte et à calculer l’itinéraire. Elle n’est jamais conservée, partagée ni vendue.',
     },
     server: {
-      title: 'Transmise, jamais conservée',
+      title: 'Position transmise, jamais conservée',
       description:
         'Votre position et vos recherches sont envoyées à notre serveur pour calculer les itinéraires et trouver les adresses. Il ne les conserve pas.',
     },

@@ -11,7 +11,7 @@ export const common: typeof english = {
   staleData: 'Données peut-être périmées',
   outsideCoverage: 'Pas encore disponible ici',
   coverageStatement:
-    'Créneau couvre le quartier des Batignolles, à Paris 17e. D’autres quartiers suivront.',
+    'Créneau couvre le quartier des Batignolles, dans le 17e. D’autres quartiers suivront.',
   meters: '{{value, number}} m',
   kilometers: '{{value, number}} km',
   minutes: '{{value, number}} min',

@@ -31,7 +31,7 @@ export const guidance: typeof english = {
     rerouting: 'Nouvel itinéraire…',
     locating: 'En attente de votre position…',
   },
-  straightLine: { title: 'Suivez la flèche', retrying: 'À vol d’oiseau · recherche d’itinéraire' },
+  straightLine: { title: 'À vol d’oiseau', retrying: 'Recherche d’un itinéraire' },
   notice: {
     weakSignal: 'Signal GPS faible',
     approximateLocation: 'Le guidage a besoin de votre position exacte',
@@ -52,6 +52,7 @@ export const guidance: typeof english = {
     odd: 'Place côté numéros impairs',
     even: 'Place côté numéros pairs',
     remaining: 'Encore {{distance}}',
+    afterTurn: 'À {{distance}}, après le virage',
     alongside: 'Vous y êtes',
   },
   taken: {

@@ -10,7 +10,7 @@ export const map: typeof english = {
   feedError: 'Échec de l’actualisation, nouvel essai',
   recenter: 'Recentrer la carte',
   legend: {
-    high: '3+',
+    high: '3+ places',
     low: '1–2',
     none: '0',
     description:
@@ -35,7 +35,7 @@ export const map: typeof english = {
       message: 'Les places libres apparaîtront dès le retour du réseau.',
     },
     feedError: {
-      title: 'Disponibilités inaccessibles',
+      title: 'Impossible de charger les places',
       message: 'Créneau ne répond pas. Nous réessayons automatiquement.',
     },
     outsideCoverage: { title: 'Vous allez aux Batignolles ?' },

@@ -23,14 +23,14 @@ export const preferences: typeof english = {
   strategy: {
     title: 'Stratégie de recherche',
     recommended: 'Recommandé',
-    closest: { name: 'Au plus près', description: 'Plus direct, mais moins sûr' },
+    closest: { name: 'Au plus près', description: 'Plus direct, mais moins de chances' },
     balanced: {
       name: 'Équilibré',
       description: 'Trajet court, bonnes chances',
     },
     maxChances: {
       name: 'Maximiser mes chances',
-      description: 'Plus sûr, parfois plus loin',
+      description: 'Plus de chances, parfois plus loin',
     },
   },
   drivingTitle: 'Au volant',

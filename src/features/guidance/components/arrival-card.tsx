@@ -23,21 +23,43 @@ interface ArrivalCardProps {
   status: SpotStatus;
 }
 
-export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
+function RemainingDistance({ directions }: { directions: Directions }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  if (!('remainingMeters' in directions)) return null;
+
+  // The side is that of the spot's own street, which the car may not have entered yet.
+  const isTurnAhead = directions.type === 'route' && directions.nextStep.type !== 'arrive';
+  const distance = formatDistance(directions.remainingMeters);
+  return (
+    <AppText
+      variant="bodyStrong"
+      color="accentText"
+      isTabular
+      maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+    >
+      {directions.remainingMeters < NOW_METERS
+        ? t('guidance.arrival.alongside')
+        : t(`guidance.arrival.${isTurnAhead ? 'afterTurn' : 'remaining'}`, { distance })}
+    </AppText>
+  );
+}
+
+export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
+  const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { spot } = session.target;
   const side = getTargetSide(session);
+  const isTaken = status === 'taken';
 
   return (
     <Panel
       actions={
         <>
-          <ParkedButton variant="primary" />
+          <ParkedButton variant={isTaken ? 'secondary' : 'primary'} />
           <ButtonRow>
             <CancelButton />
-            <AlternativeButton variant="secondary" />
+            <AlternativeButton variant={isTaken ? 'primary' : 'secondary'} />
           </ButtonRow>
         </>
       }
@@ -45,23 +67,14 @@ export function ArrivalCard({ session, directions, status }: ArrivalCardProps) {
       {/* The drawing is on the spot's side of the screen: one more cue for a single glance. */}
       <View style={joinStyles(styles, 'header', { reversed: side === 'left' })}>
         <View style={styles.texts}>
-          <AppText variant={isCompact || !side ? 'title' : 'display'} role="heading">
+          <AppText
+            variant={isCompact || !side ? 'title' : 'display'}
+            color={isTaken ? 'textSecondary' : 'textPrimary'}
+            role="heading"
+          >
             {formatArrivalTitle(t, spot, side)}
           </AppText>
-          {'remainingMeters' in directions && (
-            <AppText
-              variant="bodyStrong"
-              color="accentText"
-              isTabular
-              maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
-            >
-              {directions.remainingMeters < NOW_METERS
-                ? t('guidance.arrival.alongside')
-                : t('guidance.arrival.remaining', {
-                    distance: formatDistance(directions.remainingMeters),
-                  })}
-            </AppText>
-          )}
+          <RemainingDistance directions={directions} />
         </View>
         <StreetDrawing
           side={side}

@@ -86,7 +86,9 @@ export function TakenPrompt({ session }: { session: GuidanceSession }) {
         tone="danger"
         title={t('guidance.taken.title')}
         detail={hasArrived ? t('guidance.taken.ownCar') : session.target.segment.streetName}
-      />
+      >
+        {!hasArrived && <SpotStatusBadge status="taken" />}
+      </PromptMessage>
     </Panel>
   );
 }

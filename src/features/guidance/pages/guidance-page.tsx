@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SpotStatus } from '@/api/types';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/icon-button';
+import { StatusBarScrim } from '@/components/status-bar-scrim';
 import { SPACING, type Palette } from '@/constants/design';
 import { useFeedPolling } from '@/features/feed/hooks/use-feed-polling';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
@@ -78,6 +79,7 @@ function Guidance({ session }: { session: GuidanceSession }) {
         isFollowingCar={isFollowingCar}
         onCameraGesture={pauseFollowing}
       />
+      <StatusBarScrim />
       <View
         style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
         onLayout={measureHeader}

@@ -68,25 +68,28 @@ export function MapSheet({
     <View style={styles.overlay}>
       <View style={styles.container} onLayout={handleContainerLayout}>
         <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
-        <BottomSheet
-          index={RESTING_INDEX}
-          snapPoints={snapHeights}
-          enableDynamicSizing={false}
-          animatedPosition={sheetTop}
-          onChange={(index) => setIsCollapsed(index === 0)}
-          handleComponent={SheetHandle}
-          backgroundComponent={SheetBackground}
-          // By default the sheet is one adjustable element, which hides its content from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-        >
-          <BottomSheetScrollView tabIndex={0}>
-            <View style={styles.content} onLayout={handleContentLayout}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        {/* Without a height, as on a hidden screen, the sheet would snap to its lowest point. */}
+        {containerHeight > 0 && (
+          <BottomSheet
+            index={RESTING_INDEX}
+            snapPoints={snapHeights}
+            enableDynamicSizing={false}
+            animatedPosition={sheetTop}
+            onChange={(index) => setIsCollapsed(index === 0)}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            // By default the sheet is one adjustable element, which hides its content from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView tabIndex={0}>
+              <View style={styles.content} onLayout={handleContentLayout}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
       </View>
       <View
         style={joinStyles(styles, 'footer', { dividedFooter: isContentCut })}

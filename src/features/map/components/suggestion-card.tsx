@@ -14,6 +14,7 @@ import { useStyles } from '@/hooks/use-theme';
 import { joinStyles } from '@/lib/join-styles';
 
 import { ProbabilityRing } from './probability-ring';
+import { MAX_SHEET_FONT_SCALE } from '../lib/sheet-layout';
 import type { Suggestion } from '../lib/suggestions';
 
 const RANK_DIAMETER = 26;
@@ -43,8 +44,8 @@ function useSuggestionTexts({
         t('spots.walkingTime', { duration: formatDuration(getWalkingSeconds(walkingMeters)) }),
     ].filter(Boolean),
     warnings: [
-      status === 'unknown' && t('spots.status.unknown'),
       spot.type !== 'standard' && t(`spots.condition.${spot.type}`),
+      status === 'unknown' && t('spots.status.unknown'),
     ].filter(Boolean),
     chance: probability !== null && t('map.chance', { percent: formatPercent(probability) }),
   };
@@ -74,15 +75,26 @@ export function SuggestionCard({ suggestion, rank, onPress }: SuggestionCardProp
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{streetName}</AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_SHEET_FONT_SCALE}>
+          {streetName}
+        </AppText>
         <View style={styles.facts}>
           <Icon name={SPOT_TYPE_ICONS[suggestion.spot.type]} size={15} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" style={styles.texts}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_SHEET_FONT_SCALE}
+            style={styles.texts}
+          >
             {facts.join(' · ')}
           </AppText>
         </View>
         {warnings.length > 0 && (
-          <AppText variant="captionStrong" color="warning">
+          <AppText
+            variant="captionStrong"
+            color="warning"
+            maxFontSizeMultiplier={MAX_SHEET_FONT_SCALE}
+          >
             {warnings.join(' · ')}
           </AppText>
         )}

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
 import { FadeIn } from '@/components/fade-in';
 import { SPACING } from '@/constants/design';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { SuggestionCard, SuggestionCardSkeleton } from './suggestion-card';
 import { SUGGESTION_COUNT, type Suggestion } from '../lib/suggestions';
@@ -20,6 +22,7 @@ interface SuggestionListProps {
 export function SuggestionList({ suggestions, title, onSelectSpot }: SuggestionListProps) {
   const { t } = useTranslation();
   const { vehicleSize } = usePreferences();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -27,10 +30,8 @@ export function SuggestionList({ suggestions, title, onSelectSpot }: SuggestionL
         <AppText variant="cardTitle" role="heading" style={styles.title}>
           {title}
         </AppText>
-        {suggestions && (
-          <AppText variant="caption" color="textSecondary">
-            {t(`spots.vehicleSize.${vehicleSize}`)}
-          </AppText>
+        {suggestions && !isLargeText && (
+          <Badge icon="car-sport" label={t(`spots.vehicleSize.${vehicleSize}`)} />
         )}
       </View>
       {suggestions ? (
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },

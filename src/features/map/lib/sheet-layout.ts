@@ -1,7 +1,12 @@
+/** Keeps the first card, with a reserved spot's condition, whole above "Go" in large text. */
+export const MAX_SHEET_FONT_SCALE = 1.5;
+
 export const SHEET_HANDLE_HEIGHT = 24;
 
 /** The handle and the title. All heights are in points. */
 const COLLAPSED_HEIGHT = 64;
+/** Keeps the two lowest snap points apart while the content is not measured yet. */
+const MIN_EXPANDED_HEIGHT = 96;
 /** The title and the first card. */
 const MIN_RESTING_HEIGHT = 148;
 /** The share of the container in which the map stays visible while the sheet rests. */
@@ -23,7 +28,7 @@ export function getSnapHeights({
   statusBarHeight,
 }: SheetDimensions): number[] {
   const expandedHeight = Math.max(
-    COLLAPSED_HEIGHT + 1,
+    MIN_EXPANDED_HEIGHT,
     Math.min(SHEET_HANDLE_HEIGHT + contentHeight, containerHeight - statusBarHeight),
   );
   const restingHeight = Math.max(

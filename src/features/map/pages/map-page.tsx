@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { StatusBarScrim } from '@/components/status-bar-scrim';
 import { SPACING } from '@/constants/design';
 import { ResumePrompt } from '@/features/guidance/components/resume-prompt';
 import { resolveSpot } from '@/features/spots/lib/resolve-spot';
@@ -12,7 +13,6 @@ import type { TabParamList } from '@/navigation/types';
 import { AvailabilityMap } from '../components/availability-map';
 import { DetailSheet } from '../components/detail-sheet';
 import { MapHeader } from '../components/map-header';
-import { StatusBarScrim } from '../components/status-bar-scrim';
 import { SuggestionSheet } from '../components/suggestion-sheet';
 import { useMapCamera } from '../hooks/use-map-camera';
 import { useMapState } from '../hooks/use-map-state';
@@ -57,6 +57,8 @@ export function MapPage({ navigation, route }: BottomTabScreenProps<TabParamList
         <DetailSheet {...sheetProps} selection={selection} onClose={() => selectSpot(undefined)} />
       ) : (
         <SuggestionSheet
+          // A new destination opens the sheet again if the driver had collapsed it.
+          key={state.destination?.address}
           {...sheetProps}
           onSelectSpot={selectSpot}
           onRecenter={recenterCamera}

@@ -26,7 +26,7 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     frame: {
       flexGrow: 1,
-      minHeight: 140,
+      minHeight: 180,
       overflow: 'hidden',
       borderWidth: 1,
       borderColor: colors.borderStrong,
