@@ -34,7 +34,7 @@ export async function createDevice({ preferences = {}, feed }: DeviceOptions = {
 }
 
 /** Runs everything that is due now: requests, database work and the renders they cause. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let pass = 0; pass < SETTLE_PASS_COUNT; pass += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }

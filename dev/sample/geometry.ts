@@ -39,7 +39,7 @@ function offsetPosition(
 }
 
 /** Converts a table path such as "0,0 168,0" to [lng, lat] positions. */
-export function parsePath(path: string): Position[] {
+function parsePath(path: string): Position[] {
   return path.split(' ').map((point) => {
     const [northWestMeters, northEastMeters] = point.split(',').map(Number) as [number, number];
     return offsetPosition(GRID_ORIGIN, GRID_BEARING_DEGREES, northWestMeters, northEastMeters);

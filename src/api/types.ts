@@ -10,7 +10,6 @@ export type FeedDelta = Schemas['FeedDelta'];
 export type FullFeed = Schemas['FullFeed'];
 export type Maneuver = Schemas['Maneuver'];
 export type ManeuverModifier = Schemas['ManeuverModifier'];
-export type ManeuverType = Schemas['ManeuverType'];
 export type NumberSide = Schemas['NumberSide'];
 export type RelativeSide = Schemas['RelativeSide'];
 export type Route = Schemas['Route'];

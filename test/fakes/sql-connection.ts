@@ -7,7 +7,7 @@ import type { SqlConnection } from '@/services/types';
 const sqlJsPromise = initSqlJs();
 
 /** An in-memory SQLite database that records the statements it executes. */
-export async function createSqlConnection(): Promise<SqlConnection & { statements: string[] }> {
+async function createSqlConnection(): Promise<SqlConnection & { statements: string[] }> {
   const sqlite = new (await sqlJsPromise).Database();
   const statements: string[] = [];
   return {
