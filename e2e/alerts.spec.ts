@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { toLatLng, type LatLng } from '@/lib/geometry';
+import { movePosition, toLatLng } from '@/lib/geometry';
 
 import type { AppDriver } from './support/app-driver';
 import type { FeedDriver } from './support/feed-driver';
 import { expect, test } from './support/fixtures';
 
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 /** Several proximity checks. */
 const OBSERVATION_MS = 6_000;
 
@@ -21,10 +20,7 @@ async function openFarFromZone(app: AppDriver, feed: FeedDriver) {
     .find(({ id }) => id === zoneId)!
     .polygon.map(toLatLng)
     .reduce((lowest, vertex) => (vertex.lat < lowest.lat ? vertex : lowest));
-  const getPosition = (distanceMeters: number): LatLng => ({
-    lat: southernVertex.lat - distanceMeters / METERS_PER_LATITUDE_DEGREE,
-    lng: southernVertex.lng,
-  });
+  const getPosition = (distanceMeters: number) => movePosition(southernVertex, distanceMeters, 180);
 
   await app.open({ notificationsOn: true, settings: { car: null } });
   await app.moveCar(getPosition(2000));

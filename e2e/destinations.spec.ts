@@ -41,7 +41,7 @@ test(
   },
 );
 
-test('acceptance 12: a destination is added, renamed and deleted for good', async ({
+test('acceptance 12: a destination is added, renamed and deleted, across restarts', async ({
   page,
   app,
 }) => {
@@ -56,6 +56,10 @@ test('acceptance 12: a destination is added, renamed and deleted for good', asyn
   await submitLabel(page, 'Office');
   await expect(getDestinationRow(page, 'Office')).toBeVisible();
   await expect(getDestinationRow(page, 'Work')).toBeHidden();
+
+  await app.restart();
+  await openSavedTab(page);
+  await expect(getDestinationRow(page, 'Office')).toBeVisible();
 
   await swipeToDelete(page, 'Office');
   await expect(emptyTitle).toBeVisible();

@@ -70,16 +70,16 @@ test.describe('guidance on routes from the API', { tag: '@real-data' }, () => {
 
       distancesMeters.sort((first, second) => first - second);
       const maxMeters = distancesMeters.at(-1)!;
-      const promptCount = distancesMeters.filter(
+      const withinDistanceCount = distancesMeters.filter(
         (meters) => meters >= 0 && meters <= REROUTE_DISTANCE_METERS,
       ).length;
       console.log(
-        `Seed ${SEED}, ${noiseName} noise, ${DRIVE_COUNT} wrong turns: ${promptCount} reroute ` +
+        `Seed ${SEED}, ${noiseName} noise, ${DRIVE_COUNT} wrong turns: ${withinDistanceCount} reroute ` +
           `within ${REROUTE_DISTANCE_METERS} m, median ` +
           `${distancesMeters[DRIVE_COUNT / 2]!.toFixed(0)} m, maximum ${maxMeters.toFixed(0)} m`,
       );
       expect(maxMeters).toBeLessThan(Infinity);
-      expect(promptCount / DRIVE_COUNT).toBeGreaterThanOrEqual(0.95);
+      expect(withinDistanceCount / DRIVE_COUNT).toBeGreaterThanOrEqual(0.95);
     });
   }
 });

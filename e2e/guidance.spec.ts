@@ -1,16 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { getFinalBearingDegrees } from '@/features/guidance/lib/arrival-side';
-import { getAngleDifferenceDegrees } from '@/lib/geometry';
+import { getAngleDifferenceDegrees, movePosition } from '@/lib/geometry';
 
-import { movePosition } from './guidance/drive-simulator';
 import {
   getButton,
   getTargetSpotId,
   startDistantGuidance,
   startGuidance,
   TAKEN_PROMPT,
-  toOpenSpot,
+  toFreeSpot,
   waitForRouteToTarget,
 } from './guidance/guidance-screen';
 import { createTripPlanner, type Trip } from './guidance/trips';
@@ -84,13 +83,13 @@ test('acceptance 5: a taken spot prompts for an alternative and never returns', 
 
   // The first spot is free again and is the only other one, yet it is not offered.
   await feed.setSpotStatus(firstSpotId, 'free');
-  await page.waitForResponse('**/feed*');
+  await (await page.waitForResponse('**/feed*')).finished();
   await getButton(page, 'Alternative').click();
   await expect(page.getByText('No fitting spot nearby — widen filters or try later')).toBeVisible();
   expect(await getTargetSpotId(app)).not.toBe(firstSpotId);
 });
 
-// benchmarks/guidance-latency.ts measures how long this takes.
+// benchmarks/guidance-latency.ts times this tap, and fails above its target.
 test('acceptance 6: one tap on "Alternative" gives a new target and its route', async ({
   page,
   app,
@@ -113,7 +112,7 @@ test('acceptance 7: northbound, 40 m from an even spot on the east side, the car
   stack,
 }) => {
   const { origin, target } = await findNorthboundTrip(stack.api.url);
-  await feed.setSpots([toOpenSpot(target.spot)]);
+  await feed.setSpots([toFreeSpot(target.spot)]);
   await app.open();
   await startGuidance(page);
 

@@ -30,15 +30,16 @@ test('acceptance 11: no position of a drive is stored, logged or sent with analy
   await page.getByRole('button', { name: 'Done' }).click();
 
   // Each store must hold what it is known to hold, or an empty search would prove nothing.
-  const containing = (text: string) => expect.arrayContaining([expect.stringContaining(text)]);
+  const matchRecordContaining = (text: string) =>
+    expect.arrayContaining([expect.stringContaining(text)]);
   await expect
     .poll(() => audit.readStores())
     .toEqual({
-      sqlite: containing('feed_spots'),
-      asyncStorage: containing('isOnboarded'),
-      analytics: containing('guidanceParked'),
-      serverLog: containing('ingest'),
-      postgresql: containing('guidanceParked'),
+      sqlite: matchRecordContaining('feed_spots'),
+      asyncStorage: matchRecordContaining('isOnboarded'),
+      analytics: matchRecordContaining('guidanceParked'),
+      serverLog: matchRecordContaining('ingest'),
+      postgresql: matchRecordContaining('guidanceParked'),
     });
   expect(audit.positions.length).toBeGreaterThan(10);
   expect(leaksDuringGuidance).toEqual([]);

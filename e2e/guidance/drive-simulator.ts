@@ -1,19 +1,10 @@
-import { along } from '@turf/along';
-import { destination } from '@turf/destination';
-import { lineString } from '@turf/helpers';
 import seedrandom from 'seedrandom';
 
 import type { Route } from '@/api/types';
-import {
-  getBearingDegrees,
-  getDistanceMeters,
-  toGeoJsonLine,
-  toGeoJsonPosition,
-  toLatLng,
-  type Coordinates,
-  type LatLng,
-} from '@/lib/geometry';
+import { getBearingDegrees, movePosition, type LatLng } from '@/lib/geometry';
 import type { PositionFix } from '@/services/types';
+
+import { getPositionAlong, getVertexOffsetsMeters } from '../../dev/preview/device/polyline';
 
 /** Standard deviations. The position's applies to each axis. */
 const POSITION_NOISE_METERS = 8;
@@ -47,29 +38,9 @@ export interface CarState extends LatLng {
   speedMetersPerSecond: number;
 }
 
-export function getVertexOffsetsMeters(polyline: Coordinates[]): number[] {
-  let offsetMeters = 0;
-  return polyline.map((vertex, index) => {
-    offsetMeters += getDistanceMeters(toLatLng(polyline[index - 1] ?? vertex), toLatLng(vertex));
-    return offsetMeters;
-  });
-}
-
-export function movePosition(position: LatLng, meters: number, bearingDegrees: number): LatLng {
-  const point = destination(toGeoJsonPosition(position), meters, bearingDegrees, {
-    units: 'meters',
-  });
-  const [lng, lat] = point.geometry.coordinates as [number, number];
-  return { lat, lng };
-}
-
 /** Drives `route` at 20 to 30 km/h, slowing for each maneuver and stopping before half of them. */
 export function simulateDrive({ polyline, maneuvers }: Route, random: Random): CarState[] {
-  const line = lineString(toGeoJsonLine(polyline));
-  const getPosition = (meters: number) => {
-    const [lng, lat] = along(line, Math.max(0, meters), { units: 'meters' }).geometry.coordinates;
-    return { lat: lat!, lng: lng! };
-  };
+  const getPosition = (meters: number) => getPositionAlong(polyline, meters);
   const vertexOffsets = getVertexOffsetsMeters(polyline);
   const lengthMeters = vertexOffsets.at(-1)!;
   const junctionOffsets = maneuvers.slice(1, -1).map((item) => vertexOffsets[item.polylineIndex]!);

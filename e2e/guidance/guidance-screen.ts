@@ -36,7 +36,7 @@ export async function waitForRouteToTarget(app: AppDriver): Promise<void> {
 }
 
 /** Returns `spot` as a free, standard spot that fits any vehicle. */
-export function toOpenSpot(spot: SpotRecord, overrides: Partial<SpotRecord> = {}): SpotRecord {
+export function toFreeSpot(spot: SpotRecord, overrides: Partial<SpotRecord> = {}): SpotRecord {
   return { ...spot, status: 'free', type: 'standard', maxVehicleSize: 'van', ...overrides };
 }
 
@@ -46,7 +46,7 @@ function findDistantSpots(spots: SpotRecord[], origin: LatLng, count: number): S
     .filter((spot) => getDistanceMeters(origin, spot) >= 300)
     .sort((first, second) => getDistanceMeters(origin, first) - getDistanceMeters(origin, second))
     .slice(0, count)
-    .map((spot) => toOpenSpot(spot));
+    .map((spot) => toFreeSpot(spot));
 }
 
 /** Starts guidance in a feed whose only spots are `spotCount` free ones, each a real drive away. */

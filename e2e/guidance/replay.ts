@@ -5,13 +5,13 @@ import { reduceSession } from '@/features/guidance/lib/session-reducer';
 
 import {
   createReceiver,
-  getVertexOffsetsMeters,
   simulateDrive,
   simulateParking,
   type CarState,
   type Random,
 } from './drive-simulator';
 import { getTrueSide, startSession, type Trip, type TripPlanner } from './trips';
+import { getVertexOffsetsMeters } from '../../dev/preview/device/polyline';
 
 /** Shorter trips start on the arrival card and have no maneuver to skip. */
 const MIN_TRIP_METERS = 200;

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { RelativeSide } from '@/api/types';
+import { movePosition } from '@/lib/geometry';
 
-import { movePosition } from '../guidance/drive-simulator';
 import {
   getButton,
   getTargetSpotId,
   startDistantGuidance,
   startGuidance,
   TAKEN_PROMPT,
-  toOpenSpot,
+  toFreeSpot,
   waitForRouteToTarget,
 } from '../guidance/guidance-screen';
 import { createTripPlanner, getTrueSide } from '../guidance/trips';
@@ -115,7 +115,7 @@ test('guidance: spot taken', async ({ page, app, feed, saveScreenshots }) => {
 
 test('guidance: arrival on the right', async ({ page, app, feed, stack, saveScreenshots }) => {
   const { origin, target } = await findSpotOnSide(stack.api.url, 'right');
-  await feed.setSpots([toOpenSpot(target.spot)]);
+  await feed.setSpots([toFreeSpot(target.spot)]);
   await app.open();
   await app.moveCar({ lat: origin.lat, lng: origin.lng });
   await startGuidance(page);
@@ -140,7 +140,7 @@ test('guidance: reserved spot on the left', async ({ page, app, feed, stack, sav
   await feed.setSpots(
     feed.snapshot.spots.map((spot) =>
       spot.id === target.spot.id
-        ? toOpenSpot(spot, { type: 'evCharging' })
+        ? toFreeSpot(spot, { type: 'evCharging' })
         : { ...spot, status: 'taken' },
     ),
   );

@@ -103,10 +103,6 @@ export class AppDriver {
     return this.page.evaluate(() => window.preview.getMapContent()!);
   }
 
-  async pressSegment(segmentId: string): Promise<void> {
-    await this.page.evaluate((id) => window.preview.pressSegment(id), segmentId);
-  }
-
   async tapNotification(zoneId: string): Promise<void> {
     await this.page.evaluate((id) => window.preview.tapNotification(id), zoneId);
   }

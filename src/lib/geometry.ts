@@ -1,5 +1,6 @@
 import { bearing } from '@turf/bearing';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 import { polygon } from '@turf/helpers';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
@@ -36,6 +37,14 @@ export function getDistanceMeters(from: LatLng, to: LatLng): number {
 /** Returns a bearing in [0, 360), clockwise from north. */
 export function getBearingDegrees(from: LatLng, to: LatLng): number {
   return (bearing(toGeoJsonPosition(from), toGeoJsonPosition(to)) + 360) % 360;
+}
+
+export function movePosition(position: LatLng, meters: number, bearingDegrees: number): LatLng {
+  const point = destination(toGeoJsonPosition(position), meters, bearingDegrees, {
+    units: 'meters',
+  });
+  const [lng, lat] = point.geometry.coordinates as [number, number];
+  return { lat, lng };
 }
 
 /** Returns the smaller angle between two bearings, in [0, 180]. */

@@ -1,4 +1,3 @@
-import { along } from '@turf/along';
 import { lineString } from '@turf/helpers';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 
@@ -7,12 +6,12 @@ import {
   getDistanceMeters,
   toGeoJsonLine,
   toGeoJsonPosition,
-  toLatLng,
   type Coordinates,
   type LatLng,
 } from '@/lib/geometry';
 
 import { buildStationaryCar, deviceStore } from './device-store';
+import { getPositionAlong, getVertexOffsetsMeters } from './polyline';
 import type { Car, DriveOptions } from './types';
 
 /** About 30 km/h, the limit in Paris. */
@@ -23,19 +22,6 @@ const HEADING_BASELINE_METERS = 1;
 const SAME_POSITION_METERS = 3;
 /** Absorbs rounding in the remaining distance. */
 const MIN_STEP_METERS = 0.1;
-
-function getLengthMeters(route: Coordinates[]): number {
-  const positions = route.map(toLatLng);
-  return positions
-    .slice(1)
-    .reduce((total, position, index) => total + getDistanceMeters(positions[index]!, position), 0);
-}
-
-function getPositionAlong(route: Coordinates[], alongMeters: number): LatLng {
-  const point = along(lineString(toGeoJsonLine(route)), alongMeters, { units: 'meters' });
-  const [lng, lat] = point.geometry.coordinates as [number, number];
-  return { lat, lng };
-}
 
 /** Places the simulated car, or drives it along the route that `getRoute` returns at each step. */
 export function createCarControl(getRoute: () => Coordinates[] | null) {
@@ -61,7 +47,8 @@ export function createCarControl(getRoute: () => Coordinates[] | null) {
     if (!car || !route || route.length < 2) return 0;
 
     const startMeters = locateCar(route, car);
-    const remainingMeters = getLengthMeters(route) - stopBeforeEndMeters - startMeters;
+    const remainingMeters =
+      getVertexOffsetsMeters(route).at(-1)! - stopBeforeEndMeters - startMeters;
     const stepMeters = Math.min(maxStepMeters, remainingMeters);
     if (stepMeters < MIN_STEP_METERS) return 0;
 

@@ -12,7 +12,7 @@ const { getState, setState, subscribe } = deviceStore;
 const tapListeners = new Set<(zoneId: string) => void>();
 
 /** Increments a counter until the returned function is called. */
-function holdCounter(name: 'positionWatcherCount' | 'keepAwakeCount'): () => void {
+function incrementCounter(name: 'positionWatcherCount' | 'keepAwakeCount'): () => void {
   setState((state) => ({ [name]: state[name] + 1 }));
   return () => setState((state) => ({ [name]: state[name] - 1 }));
 }
@@ -50,11 +50,11 @@ const location: LocationProvider = {
     }
 
     const unsubscribe = subscribe((state) => state.car, reportFix);
-    const releaseCounter = holdCounter('positionWatcherCount');
+    const decrementCounter = incrementCounter('positionWatcherCount');
     return () => {
       clearTimeout(timeout);
       unsubscribe();
-      releaseCounter();
+      decrementCounter();
     };
   },
 };
@@ -116,7 +116,7 @@ export function createPreviewServices(apiUrl: string, MapView: Services['MapView
         (state) => state.isForeground,
         (isForeground) => listener(isForeground),
       ),
-    keepScreenAwake: () => holdCounter('keepAwakeCount'),
+    keepScreenAwake: () => incrementCounter('keepAwakeCount'),
     async openSettings() {
       setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 }));
     },

@@ -34,7 +34,6 @@ function createControl(feedServerUrl: string): PreviewControl {
     tapNotification,
     openDatabase,
     isMapIdle: () => listVisibleMaps().every((map) => map.isIdle()),
-    pressSegment: (segmentId) => getTopmostMap()?.props.onSegmentPress?.(segmentId),
     getMapCenter: () => getTopmostMap()?.getCenter() ?? null,
   };
 }

@@ -12,7 +12,8 @@ type Fiber = { return: Fiber | null; memoizedProps: TextProps | null };
 /** The scaling props never reach the DOM, so they are read from the element's React ancestors. */
 function getMaxScale(element: Element): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
-  for (let fiber = fiberEntry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
+  if (!fiberEntry) throw new Error(`<${element.localName}> has no __reactFiber property`);
+  for (let fiber = fiberEntry[1] as Fiber | null; fiber; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;

@@ -63,7 +63,6 @@ export interface PreviewControl {
   getMapContent(): MapContent | null;
   /** Whether every map on screen has finished moving and drawing. */
   isMapIdle(): boolean;
-  pressSegment(segmentId: string): void;
   getMapCenter(): LatLng | null;
   /** Ends any drive. By default the car is stationary, with no heading. */
   moveCar(position: LatLng & Partial<Car>): void;

@@ -11,7 +11,7 @@ from creneau.database import begin_transaction, upgrade_schema
 from creneau.models import Base
 from tests.support.process import wait_until
 
-ADMIN_URL = make_url(os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres"))
+ADMIN_URL = make_url(os.environ.get("TEST_DATABASE_URL", "postgresql://localhost/postgres"))
 
 
 def execute_admin_statement(statement: str) -> None:

@@ -1,6 +1,4 @@
-import { destination as movePoint } from '@turf/destination';
-
-import { toGeoJsonPosition, toLatLng, type Coverage, type LatLng } from '@/lib/geometry';
+import { movePosition, toLatLng, type Coverage, type LatLng } from '@/lib/geometry';
 import type { MapCamera } from '@/services/types';
 
 /** From the anchor to a corner of the smallest frame, which still shows the streets around it. */
@@ -8,15 +6,9 @@ const MIN_FRAME_RADIUS_METERS = 120;
 const SPOT_ZOOM = 17.5;
 
 function getFrameCorners(anchor: LatLng): LatLng[] {
-  return [45, 225].map((bearingDegrees) => {
-    const [lng, lat] = movePoint(
-      toGeoJsonPosition(anchor),
-      MIN_FRAME_RADIUS_METERS,
-      bearingDegrees,
-      { units: 'meters' },
-    ).geometry.coordinates as [number, number];
-    return { lat, lng };
-  });
+  return [45, 225].map((bearingDegrees) =>
+    movePosition(anchor, MIN_FRAME_RADIUS_METERS, bearingDegrees),
+  );
 }
 
 interface CameraSubjects {

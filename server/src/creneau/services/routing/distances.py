@@ -8,7 +8,7 @@ from creneau.services.routing.event_loop import yield_to_requests
 from creneau.services.routing.graph import Graph, Waypoint
 from creneau.services.routing.spot_location import LENGTH_TOLERANCE_METERS, SpotLocation
 
-# Destinations per OSRM table. A table of this size blocks the event loop for under 2 ms.
+# Destinations per OSRM table. A table of this size blocks the event loop only briefly.
 BATCH_SIZE = 24
 
 
