@@ -25,6 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
   };
 });
+// Jest performs no layout, and the map's sheet waits for a height.
+jest.mock('@/hooks/use-layout-height', () => ({ useLayoutHeight: () => [300, () => undefined] }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('zustand', () => {
   const zustand = jest.requireActual('zustand');

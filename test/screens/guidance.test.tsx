@@ -102,7 +102,7 @@ describe('the arrival card', () => {
 
     await moveNorth(device, 260);
 
-    expect(screen.getByText('Spot on the even-numbered side')).toBeOnTheScreen();
+    expect(screen.getByText('Even-numbered side')).toBeOnTheScreen();
   });
 
   it('states the condition of a reserved spot', async () => {

@@ -102,7 +102,7 @@ describe('the back button', () => {
     await renderApp({ feed: { spots: [buildSpot(buildPosition(400))] } });
     await pressControl('Go');
     await pressControl('Alternative');
-    await pressControl('Open Preferences');
+    await pressControl('Preferences');
 
     await pressControl('Back');
 

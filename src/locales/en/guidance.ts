@@ -50,8 +50,8 @@ export const guidance = {
   arrival: {
     left: 'Spot on your LEFT side',
     right: 'Spot on your RIGHT side',
-    odd: 'Spot on the odd-numbered side',
-    even: 'Spot on the even-numbered side',
+    odd: 'Odd-numbered side',
+    even: 'Even-numbered side',
     remaining: '{{distance}} to go',
     afterTurn: '{{distance}}, after the turn',
     alongside: 'You’re there',

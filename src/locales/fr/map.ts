@@ -20,7 +20,7 @@ export const map: typeof english = {
   destinationPin: 'Destination : {{label}}',
   noSpotOnSegment: '{{street}} : aucune place libre pour vous sur cette portion.',
   nearDriver: 'Places à proximité',
-  nearDestination: 'Près de la destination',
+  nearDestination: 'Près de l’arrivée',
   locating: 'Localisation en cours…',
   loading: 'Recherche de places',
   suggestion: 'Suggestion {{rank}} : {{summary}}',

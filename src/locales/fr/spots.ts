@@ -25,7 +25,7 @@ export const spots: typeof english = {
   },
   status: { free: 'Libre', taken: 'Occupée', unknown: 'Non confirmée' },
   numberSide: { odd: 'Côté impair', even: 'Côté pair' },
-  walkingTime: '{{duration}} à pied',
+  walkingTime: '{{duration}} à pied',
   indicativeNotice:
     'Informations données à titre indicatif. Les panneaux, le marquage au sol et les horodateurs font toujours foi.',
   noCandidate: 'Aucune place adaptée à proximité — élargissez vos filtres ou réessayez plus tard',

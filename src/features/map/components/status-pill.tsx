@@ -23,7 +23,7 @@ export function StatusPill({ icon, color, title, detail }: StatusPillProps) {
       <View style={styles.texts}>
         <OverlayText isTabular={detail === undefined}>{title}</OverlayText>
         {detail !== undefined && (
-          <OverlayText variant="caption" color="textSecondary">
+          <OverlayText variant="caption" color="textSecondary" isTabular>
             {detail}
           </OverlayText>
         )}

@@ -142,6 +142,6 @@ const createStyles = (colors: Palette) =>
     },
     bestRank: { backgroundColor: colors.accent },
     texts: { flex: 1 },
-    facts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+    facts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xxs },
     skeletonLines: { gap: SPACING.xs },
   });
