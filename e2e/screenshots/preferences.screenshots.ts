@@ -36,7 +36,7 @@ test('above guidance', async ({ page, app, feed, saveScreenshots }) => {
   await app.open({ vehicleSize: 'cityCar' });
   await page.getByRole('button', { name: 'Go', exact: true }).click();
   await page.getByRole('button', { name: 'Alternative' }).click();
-  await page.getByRole('button', { name: 'Open Preferences' }).click();
+  await page.getByRole('button', { name: 'Preferences', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await saveScreenshots('preferences-above-guidance');
 });
