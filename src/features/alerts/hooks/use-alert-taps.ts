@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useFeedStore } from '@/features/feed/store';
 import { useGuidanceStore } from '@/features/guidance/store';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
-import { findBestSpot } from '@/features/spots/lib/best-spot';
 import type { SpotFilter } from '@/features/spots/lib/eligibility';
+import { findBestSpot } from '@/features/spots/lib/free-spots';
 import { useServices } from '@/hooks/use-dependencies';
 import { useShowMap } from '@/hooks/use-show-map';
 

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Feed } from '@/features/feed/lib/feed';
 import { isUsableFix } from '@/features/location/lib/position-fix';
-import { isEligible, type SpotFilter } from '@/features/spots/lib/eligibility';
+import type { SpotFilter } from '@/features/spots/lib/eligibility';
+import { findFreeSpots } from '@/features/spots/lib/free-spots';
 import type { MeasuredSpot } from '@/features/spots/lib/ranking';
 import { resolveSpot } from '@/features/spots/lib/resolve-spot';
 import { createFormatters } from '@/lib/format';
@@ -39,8 +40,7 @@ export function findProximityAlert(
     .map(({ id }) => id);
   if (nearbyZoneIds.length === 0) return null;
 
-  const freeSpots = [...feed.spots.values()]
-    .filter((spot) => spot.status === 'free' && isEligible(spot, filter))
+  const freeSpots = findFreeSpots(feed, filter)
     .flatMap(({ id }) => resolveSpot(feed, id, serverNowMs) ?? [])
     .filter(({ segment, isStale }) => !isStale && nearbyZoneIds.includes(segment.zoneId))
     .map((resolved) => ({ ...resolved, distanceMeters: getDistanceMeters(fix, resolved.spot) }))

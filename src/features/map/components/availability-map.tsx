@@ -4,7 +4,7 @@ import { showToast } from '@/components/toast';
 import { getReliableHeadingDegrees } from '@/features/location/lib/position-fix';
 import { useLocationStore } from '@/features/location/store';
 import { usePreferences } from '@/features/preferences/hooks/use-preferences';
-import { findBestSpot } from '@/features/spots/lib/best-spot';
+import { findBestSpot } from '@/features/spots/lib/free-spots';
 import type { ResolvedSpot } from '@/features/spots/lib/resolve-spot';
 import { useServices } from '@/hooks/use-dependencies';
 import { useTheme } from '@/hooks/use-theme';

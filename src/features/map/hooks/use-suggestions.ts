@@ -26,7 +26,7 @@ export function useSuggestions({
 }: SuggestionInputs): Suggestion[] | null {
   const preferences = usePreferences();
   const anchor = destination ?? driver;
-  // Unfiltered, so that changing a filter needs no request and the server never learns it.
+  // Unfiltered, so that changing a filter needs no request.
   const spotIds = feed && anchor ? findUntakenSpots(feed, anchor).map(({ id }) => id) : [];
   const tripKey = destination ? `${destination.lat},${destination.lng}` : undefined;
 

@@ -1,7 +1,8 @@
 import type { Palette } from '@/constants/design';
 import type { Feed } from '@/features/feed/lib/feed';
 import { isStale } from '@/features/feed/lib/freshness';
-import { isEligible, type SpotFilter } from '@/features/spots/lib/eligibility';
+import type { SpotFilter } from '@/features/spots/lib/eligibility';
+import { findFreeSpots } from '@/features/spots/lib/free-spots';
 import type { MapSegment } from '@/services/types';
 
 export const AVAILABILITY_LEVELS = ['high', 'low', 'none'] as const;
@@ -23,8 +24,7 @@ function getAvailabilityLevel(freeCount: number): AvailabilityLevel {
 /** Counts the free spots that this driver can use, by segment id. */
 function countFreeSpots(feed: Feed, filter: SpotFilter): Map<string, number> {
   const freeCounts = new Map<string, number>();
-  for (const spot of feed.spots.values()) {
-    if (spot.status !== 'free' || !isEligible(spot, filter)) continue;
+  for (const spot of findFreeSpots(feed, filter)) {
     freeCounts.set(spot.segmentId, (freeCounts.get(spot.segmentId) ?? 0) + 1);
   }
   return freeCounts;
